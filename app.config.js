@@ -1,0 +1,72 @@
+const colors = require('./constants/colors.json');
+const widgetPlugins = require('./widgets/config-plugins');
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Nightjar',
+  slug: 'nightjar',
+  version: '1.0.0',
+  scheme: 'nightjar',
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  backgroundColor: colors.screen,
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: 'app.nightjar.oncall',
+    supportsTablet: true,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: {
+      // ATS has no exception for private IP ranges, so the app enforces that rule itself.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+      NSLocalNetworkUsageDescription:
+        'Nightjar finds and connects to schedulers on your local network.',
+      NSBonjourServices: ['_cronstable._tcp'],
+    },
+  },
+  android: {
+    package: 'app.nightjar.oncall',
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: colors.card,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECORD_AUDIO',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-background-task',
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: colors.screen },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Nightjar uses the camera only to scan a pairing QR code.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: colors.accent }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Nightjar adds job schedules to your calendar and keeps them up to date.',
+        remindersPermission: false,
+      },
+    ],
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    ...widgetPlugins,
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+  extra: { relayUrl: process.env.NIGHTJAR_RELAY_URL },
+};
