@@ -1,0 +1,47 @@
+import { isEqual, windowed } from 'es-toolkit';
+
+import type { Job } from '@/types/job';
+import type { RunState } from '@/types/run';
+
+import { isFailedState } from '../run-state';
+
+const INLINE_HISTORY_LENGTH = 20;
+const TAIL_LENGTH = 3;
+
+/** How far a job's run history has been scanned for failures. */
+export interface RunCursor {
+  /** Runs that ended at or before this time predate the pairing and raise no alert. */
+  baselineAt: number;
+  lastEndedAt: number | null;
+  /** Inline history has no IDs or times, so the last few durations mark the position in it. */
+  tailDurations: (number | null)[];
+  /** The latest state other than cancelled or skipped. */
+  verdict: RunState | undefined;
+}
+
+export function getTailDurations(job: Job): (number | null)[] {
+  return job.recentRuns.slice(-TAIL_LENGTH).map((run) => run.durationMs);
+}
+
+export function hasNewRuns(job: Job, cursor: RunCursor): boolean {
+  const hasSameLastRun = (job.lastRun?.endedAt ?? null) === cursor.lastEndedAt;
+  return !hasSameLastRun || !isEqual(getTailDurations(job), cursor.tailDurations);
+}
+
+/** Returns the index after the cursor's position in `job.recentRuns`, or null if it is not there. */
+function findFirstNewRunIndex(job: Job, { tailDurations }: RunCursor): number | null {
+  if (tailDurations.every((duration) => duration === null)) return null;
+  const durations = job.recentRuns.map((run) => run.durationMs);
+  const tailIndex = windowed(durations, tailDurations.length).findIndex((window) =>
+    isEqual(window, tailDurations),
+  );
+  return tailIndex === -1 ? null : tailIndex + tailDurations.length;
+}
+
+/** False only if the job list proves that no run failed after `cursor`. */
+export function mayHaveNewFailures(job: Job, cursor: RunCursor): boolean {
+  if (isFailedState(job.lastRun?.state)) return true;
+  const firstNewIndex = findFirstNewRunIndex(job, cursor);
+  if (firstNewIndex === null && job.recentRuns.length >= INLINE_HISTORY_LENGTH) return true;
+  return job.recentRuns.slice(firstNewIndex ?? 0).some((run) => isFailedState(run.state));
+}

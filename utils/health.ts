@@ -1,0 +1,89 @@
+import { UNREACHABLE_FAILURE_COUNT } from '@/constants/limits';
+import type { Cluster } from '@/types/cluster';
+import type { Connection, ConnectionProblem, Health } from '@/types/connection';
+import type { Job } from '@/types/job';
+import type { WorkflowOverview } from '@/types/workflow';
+
+/** Covers the duration of a slow poll. */
+const POLL_GRACE_MS = 30_000;
+
+export interface JobCounts {
+  total: number;
+  failed: number;
+  running: number;
+  /** Jobs with any SLA breach. */
+  late: number;
+  unknown: number;
+}
+
+export interface ServerState {
+  pollSeconds: number;
+  connection: Connection;
+  jobCounts: JobCounts;
+  cluster: Cluster | null;
+  workflows: WorkflowOverview;
+}
+
+export function countJobs(jobs: ReadonlyMap<string, Job>): JobCounts {
+  const counts = { total: jobs.size, failed: 0, running: 0, late: 0, unknown: 0 };
+  for (const job of jobs.values()) {
+    if (job.status === 'failed') counts.failed++;
+    if (job.status === 'unknown') counts.unknown++;
+    if (job.isRunning) counts.running++;
+    if (job.slaBreaches.length > 0) counts.late++;
+  }
+  return counts;
+}
+
+export function needsRepairing(problem: ConnectionProblem | null): boolean {
+  return (
+    problem?.kind === 'token_rejected' ||
+    problem?.kind === 'scope_missing' ||
+    problem?.kind === 'certificate_changed' ||
+    problem?.kind === 'certificate_untrusted'
+  );
+}
+
+/** True if the latest poll succeeded and the next one is not overdue. `now` is phone time. */
+export function isDataCurrent(connection: Connection, pollSeconds: number, now: number): boolean {
+  if (connection.lastSeenAt === null || connection.failureCount > 0) return false;
+  return now - connection.lastSeenAt <= pollSeconds * 1000 + POLL_GRACE_MS;
+}
+
+export function countLostNodes(cluster: Cluster | null): number {
+  const nodes = cluster?.nodes ?? [];
+  return nodes.filter(({ state }) => state === 'lost' || state === 'never_seen').length;
+}
+
+export function hasClusterConflict(cluster: Cluster | null): boolean {
+  if (cluster === null) return false;
+  return cluster.conflicts.length > 0 || cluster.nodes.some(({ state }) => state === 'conflicting');
+}
+
+export function isPartialView({ jobCounts, cluster, workflows }: ServerState): boolean {
+  if (cluster === null || cluster.isPartialView) return true;
+  const hasUnknownNode = cluster.nodes.some(({ state }) => state === 'unknown');
+  return hasUnknownNode || jobCounts.unknown > 0 || workflows.isIncomplete;
+}
+
+function isDegraded({ jobCounts, cluster, workflows }: ServerState): boolean {
+  return (
+    jobCounts.failed > 0 ||
+    jobCounts.late > 0 ||
+    workflows.failedWorkflowNames.length > 0 ||
+    countLostNodes(cluster) > 0 ||
+    hasClusterConflict(cluster)
+  );
+}
+
+/** `now` is phone time. */
+export function getHealth(state: ServerState, now: number): Health {
+  const { problem, failureCount } = state.connection;
+  if (needsRepairing(problem)) return 'blocked';
+  if (problem?.kind === 'http_error' && problem.status >= 500) return 'down';
+  if (failureCount >= UNREACHABLE_FAILURE_COUNT) return 'unreachable';
+  if (state.cluster?.hasQuorum === false) return 'down';
+  if (isDegraded(state)) return 'degraded';
+  if (!isDataCurrent(state.connection, state.pollSeconds, now)) return 'unknown';
+  return isPartialView(state) ? 'partial' : 'ok';
+}
