@@ -1,0 +1,4 @@
+// TODO(demo): implement.
+import type { Transport } from '@/services/transport/transport';
+
+export const demoTransport = {} as Transport;

@@ -1,0 +1,3 @@
+// TODO(schedule): implement.
+
+export type CalendarService = object;

@@ -1,0 +1,4 @@
+// TODO(schedule): implement.
+import type { CalendarService } from '@/services/device/calendar';
+
+export const nativeCalendar: CalendarService = {};

@@ -1,0 +1,4 @@
+// TODO(push): implement.
+import type { KeepAliveService } from '@/services/device/keep-alive';
+
+export const nativeKeepAlive: KeepAliveService = {};

@@ -1,0 +1,4 @@
+// TODO(network): implement.
+import type { ServerDiscovery } from '@/services/device/server-discovery';
+
+export const nativeServerDiscovery: ServerDiscovery = {};

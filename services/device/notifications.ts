@@ -1,0 +1,3 @@
+// TODO(oncall): implement.
+
+export type NotificationService = object;

@@ -1,0 +1,3 @@
+// TODO(network): implement.
+
+export type ServerDiscovery = object;

@@ -1,0 +1,3 @@
+// TODO(insights): implement.
+
+export type WidgetService = object;

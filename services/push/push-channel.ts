@@ -1,0 +1,3 @@
+// TODO(push): implement.
+
+export type PushChannelFactory = () => object;

@@ -1,0 +1,64 @@
+import { hex } from '@scure/base';
+
+import type { RandomSource } from '@/services/device/random';
+import type { SecureStore } from '@/services/device/secure-store';
+
+import { createChunkedEntries } from './chunked-entries';
+import type { KeyValueStore } from './key-value-store';
+import type { RecordCipherFactory } from './record-cipher';
+
+const ENCRYPTION_KEY_NAME = 'storage-key.v1';
+const ENCRYPTION_KEY_BYTES = 32;
+
+export interface StorageServices {
+  keyValueStore: KeyValueStore;
+  secureStore: SecureStore;
+  random: RandomSource;
+  createRecordCipher: RecordCipherFactory;
+}
+
+/** Encrypted JSON records. The caller must serialize writes to the same key. */
+export interface RecordStorage {
+  readAllRecords(): Promise<{ records: Map<string, unknown>; corruptKeys: string[] }>;
+  writeRecord(key: string, value: unknown): Promise<void>;
+  deleteRecord(key: string): Promise<void>;
+}
+
+async function loadEncryptionKey({ secureStore, random }: StorageServices): Promise<Uint8Array> {
+  const storedKey = await secureStore.getSecret(ENCRYPTION_KEY_NAME);
+  if (storedKey !== null) return hex.decode(storedKey);
+
+  const key = random.getBytes(ENCRYPTION_KEY_BYTES);
+  await secureStore.setSecret(ENCRYPTION_KEY_NAME, hex.encode(key));
+  return key;
+}
+
+/** Rejects while the secure store is unavailable, as it is before the first unlock. */
+export async function openRecordStorage(services: StorageServices): Promise<RecordStorage> {
+  const cipher = await services.createRecordCipher(await loadEncryptionKey(services));
+  const entries = createChunkedEntries(services.keyValueStore);
+
+  return {
+    async readAllRecords() {
+      const records = new Map<string, unknown>();
+      const corruptKeys: string[] = [];
+      const keys = await entries.listKeys();
+      await Promise.all(
+        keys.map(async (key) => {
+          try {
+            records.set(key, JSON.parse(await cipher.openText(await entries.readEntry(key), key)));
+          } catch {
+            corruptKeys.push(key);
+          }
+        }),
+      );
+      return { records, corruptKeys };
+    },
+
+    async writeRecord(key, value) {
+      await entries.writeEntry(key, await cipher.sealText(JSON.stringify(value), key));
+    },
+
+    deleteRecord: entries.deleteEntry,
+  };
+}

@@ -1,0 +1,4 @@
+// TODO(network): implement.
+import type { Transport } from '@/services/transport/transport';
+
+export const nativeTransport = {} as Transport;
