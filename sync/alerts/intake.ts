@@ -1,0 +1,131 @@
+import { maxBy } from 'es-toolkit';
+
+import { MINUTE_MS } from '@/constants/time';
+import type { AppServices } from '@/services/app-services';
+import { getAlertWatermarks, updateAlertWatermarks } from '@/store/alert-watermarks-store';
+import { deleteAlerts, getAlerts, putAlerts } from '@/store/alerts-store';
+import { getDaemonTime } from '@/store/connections-store';
+import { getClusterServerIds } from '@/store/server-state';
+import type { Alert, AlertEvent, AlertSource } from '@/types/alert';
+import { getSubjectKey, isOngoingCondition, isSameEvent } from '@/utils/alerts/identity';
+import { selectExpiredAlerts } from '@/utils/alerts/retention';
+
+const DELAYED_ALERT_AGE_MS = 10 * MINUTE_MS;
+
+/** Indexes the stored alerts that can match `events`, on every saved node of the cluster. */
+function indexAlertsBySubject(serverIds: string[], events: readonly AlertEvent[]) {
+  const alertsBySubject = new Map(events.map((event) => [getSubjectKey(event), [] as Alert[]]));
+  for (const alert of serverIds.flatMap(getAlerts)) {
+    alertsBySubject.get(getSubjectKey(alert))?.push(alert);
+  }
+  return alertsBySubject;
+}
+
+function wasDeletedByRetention(serverId: string, event: AlertEvent): boolean {
+  const isFailure = event.type === 'run_failed' || event.type === 'workflow_failed';
+  const { deletedThrough } = getAlertWatermarks(serverId);
+  return isFailure && deletedThrough > 0 && event.occurredAt <= deletedThrough;
+}
+
+function createAlert(id: string, serverId: string, source: AlertSource, event: AlertEvent): Alert {
+  const isFirstPoll = source === 'poll' && getAlertWatermarks(serverId).firstPollAt === null;
+  const { isSilent = isFirstPoll, ...subject } = event;
+  return {
+    ...subject,
+    id,
+    serverId,
+    receivedAt: Date.now(),
+    sources: [source],
+    isRead: false,
+    isDelayed: !isFirstPoll && getDaemonTime(serverId) - event.occurredAt > DELAYED_ALERT_AGE_MS,
+    isNotificationPending: !isSilent,
+    resolvedAt: null,
+  };
+}
+
+/** Returns `alert` itself if the repeated report adds nothing. */
+function mergeReport(alert: Alert, source: AlertSource, event: AlertEvent): Alert {
+  let merged = alert;
+  if (!alert.sources.includes(source)) {
+    merged = { ...merged, sources: [...alert.sources, source] };
+    // A push has no end time or duration, so the polled run replaces it.
+    if (source === 'poll' && merged.type === 'run_failed' && event.type === 'run_failed') {
+      const { run, nodeName, body, occurredAt } = event;
+      merged = { ...merged, run, nodeName, body, occurredAt };
+    }
+  }
+  if (source === 'poll' && isOngoingCondition(event) && alert.resolvedAt !== null) {
+    merged = { ...merged, resolvedAt: null };
+  }
+  return merged;
+}
+
+function deleteExpiredAlerts(serverId: string): void {
+  const expiredAlerts = selectExpiredAlerts(getAlerts(serverId), getDaemonTime(serverId));
+  const newestAlert = maxBy(expiredAlerts, (alert) => alert.occurredAt);
+  if (!newestAlert) return;
+
+  const { deletedThrough } = getAlertWatermarks(serverId);
+  updateAlertWatermarks(serverId, {
+    deletedThrough: Math.max(deletedThrough, newestAlert.occurredAt),
+  });
+  deleteAlerts(
+    serverId,
+    expiredAlerts.map((alert) => alert.id),
+  );
+}
+
+/**
+ * The only way into the inbox. Returns the new or existing alert for each event.
+ *
+ * It is synchronous, so concurrent polls and pushes cannot interleave between the duplicate check
+ * and the write. The caller then calls `syncNotifications`, and awaits `flushRecords` before it
+ * acknowledges a push or advances a cursor.
+ */
+export function ingestAlerts(
+  services: AppServices,
+  serverId: string,
+  source: AlertSource,
+  events: readonly AlertEvent[],
+): Alert[] {
+  if (events.length === 0) return [];
+  const serverIds = getClusterServerIds(serverId);
+  const alertsBySubject = indexAlertsBySubject(serverIds, events);
+  const changedAlerts: Alert[] = [];
+  const ingestedAlerts: Alert[] = [];
+
+  for (const event of events) {
+    const candidates = alertsBySubject.get(getSubjectKey(event)) ?? [];
+    const existingAlert = candidates.find((candidate) => isSameEvent(candidate, event));
+    if (!existingAlert && wasDeletedByRetention(serverId, event)) continue;
+
+    const alert = existingAlert
+      ? mergeReport(existingAlert, source, event)
+      : createAlert(services.random.createUuid(), serverId, source, event);
+    if (existingAlert) candidates[candidates.indexOf(existingAlert)] = alert;
+    else candidates.push(alert);
+    if (alert !== existingAlert) changedAlerts.push(alert);
+    ingestedAlerts.push(alert);
+  }
+
+  for (const id of serverIds) {
+    putAlerts(
+      id,
+      changedAlerts.filter((alert) => alert.serverId === id),
+    );
+  }
+  if (changedAlerts.length > 0) deleteExpiredAlerts(serverId);
+  return ingestedAlerts;
+}
+
+/** Resolves each open alert of the server for which `getResolvedAt` returns a time. */
+export function resolveAlerts(
+  serverId: string,
+  getResolvedAt: (alert: Alert) => number | null,
+): void {
+  const resolvedAlerts = getAlerts(serverId).flatMap((alert) => {
+    const resolvedAt = alert.resolvedAt === null ? getResolvedAt(alert) : null;
+    return resolvedAt === null ? [] : [{ ...alert, resolvedAt }];
+  });
+  putAlerts(serverId, resolvedAlerts);
+}
