@@ -1,0 +1,5 @@
+// TODO(oncall): implement.
+
+export default function AlertsRoute() {
+  return null;
+}

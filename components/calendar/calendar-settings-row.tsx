@@ -1,0 +1,5 @@
+// TODO(schedule): implement.
+
+export function CalendarSettingsRow() {
+  return null;
+}

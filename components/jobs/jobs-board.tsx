@@ -1,0 +1,6 @@
+// TODO(jobs): implement.
+import type { Server } from '@/types/server';
+
+export function JobsBoard(_props: { server: Server }) {
+  return null;
+}

@@ -1,0 +1,7 @@
+// TODO(oncall): implement.
+import type { Job } from '@/types/job';
+import type { Server } from '@/types/server';
+
+export function JobAlertSection(_props: { server: Server; job: Job }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+// TODO(oncall): implement.
+
+export function MuteBanner() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// TODO(push): implement.
+
+export function PushBanners() {
+  return null;
+}

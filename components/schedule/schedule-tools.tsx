@@ -1,0 +1,6 @@
+// TODO(schedule): implement.
+import type { Server } from '@/types/server';
+
+export function ScheduleTools(_props: { server: Server }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+// TODO(network): implement.
+
+export function ServersSection() {
+  return null;
+}

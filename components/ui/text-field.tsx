@@ -1,0 +1,84 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { cssInterop } from 'nativewind';
+import { type ReactNode, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { COLORS } from '@/constants/theme';
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+cssInterop(BottomSheetTextInput, { className: 'style' });
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Leaves `label` to screen readers only. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  isMonospace?: boolean;
+  /** Required inside a `Sheet`, so that the sheet moves above the keyboard. */
+  isInSheet?: boolean;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  icon,
+  trailing,
+  isMonospace = false,
+  isInSheet = false,
+  className = '',
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  const focusBorderClass = isFocused ? 'border-link' : 'border-control';
+  const message = error ?? hint;
+
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      {!isLabelHidden && <Text variant="bodyStrong">{label}</Text>}
+      <View
+        className={`flex-row items-center gap-2 rounded-lg border bg-card pl-3 ${error ? 'border-danger' : focusBorderClass}`}
+      >
+        {icon && <Icon name={icon} size={18} color="muted" />}
+        <Input
+          aria-label={label}
+          autoCapitalize="none"
+          autoCorrect={false}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={COLORS.muted}
+          selectionColor={COLORS.link}
+          className={`min-h-11 min-w-0 flex-1 py-2 pr-3 text-[15px] text-foreground outline-none ${isMonospace ? 'font-mono' : 'font-regular'}`}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {message !== undefined && (
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="detail"
+          color={error ? 'danger' : 'muted'}
+        >
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { COLORS, type ColorToken } from '@/constants/theme';
+
+const VARIANT_CLASSES = {
+  display: 'font-semibold text-display',
+  title: 'font-semibold text-title',
+  heading: 'font-semibold text-heading',
+  label: 'font-semibold text-label',
+  body: 'font-regular text-body',
+  bodyStrong: 'font-semibold text-body',
+  detail: 'font-regular text-detail',
+  detailStrong: 'font-semibold text-detail',
+  footnote: 'font-regular text-footnote',
+  footnoteStrong: 'font-semibold text-footnote',
+  code: 'font-mono text-detail',
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANT_CLASSES;
+  color?: ColorToken;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'foreground',
+  className = '',
+  style,
+  ...textProps
+}: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      className={`${VARIANT_CLASSES[variant]} ${className}`}
+      style={[{ color: COLORS[color] }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+// TODO(insights): implement.
+
+export function WidgetSettingsRow() {
+  return null;
+}

@@ -1,0 +1,2 @@
+// TODO(insights): configure expo-widgets and react-native-android-widget.
+module.exports = [];
