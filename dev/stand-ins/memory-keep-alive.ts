@@ -1,0 +1,6 @@
+// TODO(push): implement.
+import type { KeepAliveService } from '@/services/device/keep-alive';
+
+export function createMemoryKeepAlive(): KeepAliveService {
+  return {};
+}

@@ -1,0 +1,6 @@
+// TODO(oncall): implement.
+import type { NotificationService } from '@/services/device/notifications';
+
+export function createMemoryNotifications(): NotificationService {
+  return {};
+}
