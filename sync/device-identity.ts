@@ -1,0 +1,89 @@
+import { ed25519 } from '@noble/curves/ed25519.js';
+import { hex } from '@scure/base';
+import { memoize, once } from 'es-toolkit';
+import { z } from 'zod';
+
+import type { AppServices } from '@/services/app-services';
+import type { SecureStore } from '@/services/device/secure-store';
+import type { SealingKey } from '@/utils/crypto/sealing-key';
+import { createSealingKey, type Suite } from '@/utils/crypto/suites';
+
+const IDENTITY_KEY_NAME = 'device-identity.v1';
+const SEED_BYTES = 32;
+
+const seedSchema = z.hex().transform((text) => hex.decode(text));
+const storedIdentitySchema = z.object({
+  deviceId: z.string(),
+  createdAt: z.number(),
+  x25519Seed: seedSchema,
+  xwingSeed: seedSchema,
+  signingSeed: seedSchema,
+});
+
+type IdentityServices = Pick<AppServices, 'secureStore' | 'random'>;
+
+/** Each key is expanded from its seed on first use, because that is slow without a JIT. */
+export interface DeviceIdentity {
+  deviceId: string;
+  readonly x25519PublicKey: Uint8Array;
+  /** The Ed25519 key that verifies `signMessage`. */
+  readonly signingPublicKey: Uint8Array;
+  getSealingKey(suite: Suite): SealingKey;
+  signMessage(message: Uint8Array): Uint8Array;
+}
+
+const identities = new WeakMap<SecureStore, Promise<DeviceIdentity>>();
+
+async function createStoredIdentity({ secureStore, random }: IdentityServices): Promise<string> {
+  const createSeed = () => hex.encode(random.getBytes(SEED_BYTES));
+  const text = JSON.stringify({
+    deviceId: random.createUuid(),
+    createdAt: Date.now(),
+    x25519Seed: createSeed(),
+    xwingSeed: createSeed(),
+    signingSeed: createSeed(),
+  } satisfies z.input<typeof storedIdentitySchema>);
+  await secureStore.setSecret(IDENTITY_KEY_NAME, text);
+  return text;
+}
+
+async function loadIdentity(services: IdentityServices): Promise<DeviceIdentity> {
+  const text =
+    (await services.secureStore.getSecret(IDENTITY_KEY_NAME)) ??
+    (await createStoredIdentity(services));
+  const { deviceId, signingSeed, ...seeds } = storedIdentitySchema.parse(JSON.parse(text));
+  const getSealingKey = memoize((suite: Suite) => createSealingKey(suite, seeds));
+  const getSigningPublicKey = once(() => ed25519.getPublicKey(signingSeed));
+
+  return {
+    deviceId,
+    get x25519PublicKey() {
+      return getSealingKey('x25519').publicKey;
+    },
+    get signingPublicKey() {
+      return getSigningPublicKey();
+    },
+    getSealingKey,
+    signMessage: (message) => ed25519.sign(message, signingSeed),
+  };
+}
+
+/** Creates the identity on the first call. Rejects while the secure store is unavailable. */
+export function getDeviceIdentity(services: IdentityServices): Promise<DeviceIdentity> {
+  const { secureStore } = services;
+  let identity = identities.get(secureStore);
+  if (!identity) {
+    identity = loadIdentity(services);
+    identities.set(secureStore, identity);
+    identity.catch(() => identities.delete(secureStore));
+  }
+  return identity;
+}
+
+/** Returns the Ed25519 signature of `message`. */
+export async function signWithDeviceKey(
+  services: IdentityServices,
+  message: Uint8Array,
+): Promise<Uint8Array> {
+  return (await getDeviceIdentity(services)).signMessage(message);
+}
