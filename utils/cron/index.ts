@@ -1,0 +1,3 @@
+export { nextFires } from './fires';
+export { readCron } from './read-cron';
+export type { CronSchedule } from './types';
