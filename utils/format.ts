@@ -1,7 +1,9 @@
 import { format } from 'date-fns/format';
-import { round } from 'es-toolkit';
+import { clamp, round } from 'es-toolkit';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
+
+const BYTE_UNITS = ['B', 'KiB', 'MiB', 'GiB', 'TiB'];
 
 const TIME_UNITS = [
   { label: 'd', sizeMs: DAY_MS },
@@ -45,4 +47,11 @@ export function formatExactTime(timestamp: number): string {
 /** For example `1 job` or `5,000 jobs`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** For example `512 B` or `27.2 MiB`. */
+export function formatBytes(byteCount: number): string {
+  const unitIndex = clamp(Math.floor(Math.log2(byteCount) / 10), 0, BYTE_UNITS.length - 1);
+  const value = byteCount / 1024 ** unitIndex;
+  return `${round(value, value < 100 ? 1 : 0)} ${BYTE_UNITS[unitIndex]}`;
 }

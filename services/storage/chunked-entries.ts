@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { attempt, range } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { KeyValueStore } from './key-value-store';
@@ -23,8 +23,8 @@ type ChunkLayout = Pick<z.infer<typeof headSchema>, 'generation' | 'extraChunkCo
 /** Stores strings of any length. An interrupted write leaves the previous value readable. */
 export interface ChunkedEntries {
   listKeys(): Promise<string[]>;
-  /** Rejects if the entry is missing or corrupt. */
-  readEntry(key: string): Promise<string>;
+  /** Resolves to null if the entry's head is missing or corrupt. Rejects if the read fails. */
+  readEntry(key: string): Promise<string | null>;
   writeEntry(key: string, text: string): Promise<void>;
   deleteEntry(key: string): Promise<void>;
 }
@@ -56,7 +56,9 @@ export function createChunkedEntries(store: KeyValueStore): ChunkedEntries {
 
     async readEntry(key) {
       const headText = await store.getItem(HEAD_PREFIX + key);
-      const { firstChunk, ...layout } = headSchema.parse(JSON.parse(headText ?? 'null'));
+      const [, head] = attempt(() => headSchema.parse(JSON.parse(headText ?? '')));
+      if (!head) return null;
+      const { firstChunk, ...layout } = head;
       layouts.set(key, layout);
       const chunkKeys = getChunkKeys(key, layout);
       const extraChunks = await Promise.all(chunkKeys.map((chunkKey) => store.getItem(chunkKey)));

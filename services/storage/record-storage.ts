@@ -1,4 +1,5 @@
 import { hex } from '@scure/base';
+import { attemptAsync } from 'es-toolkit';
 
 import type { RandomSource } from '@/services/device/random';
 import type { SecureStore } from '@/services/device/secure-store';
@@ -45,11 +46,11 @@ export async function openRecordStorage(services: StorageServices): Promise<Reco
       const keys = await entries.listKeys();
       await Promise.all(
         keys.map(async (key) => {
-          try {
-            records.set(key, JSON.parse(await cipher.openText(await entries.readEntry(key), key)));
-          } catch {
-            corruptKeys.push(key);
-          }
+          // A failed read rejects the whole load, so that it is never mistaken for corruption.
+          const sealed = await entries.readEntry(key);
+          const [, json] = await attemptAsync(() => cipher.openText(sealed ?? '', key));
+          if (json === null) corruptKeys.push(key);
+          else records.set(key, JSON.parse(json));
         }),
       );
       return { records, corruptKeys };

@@ -12,6 +12,7 @@ export async function loadStores(services: StorageServices): Promise<void> {
     openServerStorage(services.secureStore),
     openRecordStorage(services),
   ]);
+  useStorageStatusStore.setState({ loadState: 'loading' });
   loadServers(serverStorage);
   await loadRecords(recordStorage);
   deleteOrphanedRecords();

@@ -1,4 +1,5 @@
-import { getServer } from '../servers-store';
+import { getServer, useServersStore } from '../servers-store';
+import { useStorageStatusStore } from '../storage-status-store';
 import { getRecord, getRecordKeys, setRecord } from './records';
 
 const SERVER_PREFIX = 'server/';
@@ -25,3 +26,7 @@ export function deleteOrphanedRecords(): void {
     if (!getServer(serverId)) setRecord(key, undefined);
   }
 }
+
+useServersStore.subscribe(() => {
+  if (useStorageStatusStore.getState().loadState === 'loaded') deleteOrphanedRecords();
+});

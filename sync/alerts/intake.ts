@@ -7,7 +7,12 @@ import { deleteAlerts, getAlerts, putAlerts } from '@/store/alerts-store';
 import { getDaemonTime } from '@/store/connections-store';
 import { getClusterServerIds } from '@/store/server-state';
 import type { Alert, AlertEvent, AlertSource } from '@/types/alert';
-import { getSubjectKey, isOngoingCondition, isSameEvent } from '@/utils/alerts/identity';
+import {
+  getEarliestMatchTime,
+  getSubjectKey,
+  isOngoingCondition,
+  isSameEvent,
+} from '@/utils/alerts/identity';
 import { selectExpiredAlerts } from '@/utils/alerts/retention';
 
 const DELAYED_ALERT_AGE_MS = 10 * MINUTE_MS;
@@ -15,7 +20,10 @@ const DELAYED_ALERT_AGE_MS = 10 * MINUTE_MS;
 /** Indexes the stored alerts that can match `events`, on every saved node of the cluster. */
 function indexAlertsBySubject(serverIds: string[], events: readonly AlertEvent[]) {
   const alertsBySubject = new Map(events.map((event) => [getSubjectKey(event), [] as Alert[]]));
+  const earliestMatchAt = Math.min(...events.map(getEarliestMatchTime));
   for (const alert of serverIds.flatMap(getAlerts)) {
+    // A flapping job can have thousands of older failures.
+    if (alert.type === 'run_failed' && alert.occurredAt < earliestMatchAt) continue;
     alertsBySubject.get(getSubjectKey(alert))?.push(alert);
   }
   return alertsBySubject;

@@ -31,6 +31,12 @@ export function isOngoingCondition(event: AlertEvent): boolean {
   return event.type.startsWith('sla_');
 }
 
+/** No failure that occurred before this time can be the same event as `event`. */
+export function getEarliestMatchTime(event: AlertEvent): number {
+  const startedAt = event.type === 'run_failed' ? event.run.startedAt : null;
+  return (startedAt ?? event.occurredAt) - PUSH_TIMESTAMP_TOLERANCE_MS;
+}
+
 function isSameRun(first: RunFailedEvent, second: RunFailedEvent): boolean {
   const isNodeCompatible =
     first.nodeName === second.nodeName || first.nodeName === null || second.nodeName === null;
