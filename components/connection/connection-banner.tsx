@@ -1,6 +1,70 @@
-// TODO(network): implement.
-import type { Server } from '@/types/server';
+import { router } from 'expo-router';
+import { View } from 'react-native';
 
-export function ConnectionBanner(_props: { server: Server }) {
-  return null;
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ToggleableTime } from '@/components/ui/relative-time';
+import { UNREACHABLE_FAILURE_COUNT } from '@/constants/limits';
+import { useServices } from '@/contexts/services-context';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useClockValue } from '@/hooks/use-now';
+import { useConnection } from '@/store/connections-store';
+import { resetDaemonRoutes } from '@/sync/daemon-clients';
+import { pollServer } from '@/sync/polling/poll-server';
+import type { Server } from '@/types/server';
+import { describeProblem, type Diagnosis } from '@/utils/diagnosis';
+import { isDataCurrent, needsRepairing } from '@/utils/health';
+import { getRepairingRoute } from '@/utils/routes';
+
+import { ProblemFingerprints } from './fingerprint-text';
+
+const OLD_DATA_DIAGNOSIS: Diagnosis = {
+  title: 'Showing saved data',
+  nextStep: 'It may be out of date. Nightjar is asking the server for the latest.',
+};
+
+function RetryButton({ serverId }: { serverId: string }) {
+  const services = useServices();
+  const retry = useAsyncAction(() => {
+    resetDaemonRoutes(services);
+    return pollServer(services, serverId);
+  });
+  return (
+    <Button label="Retry" variant="secondary" isLoading={retry.isPending} onPress={retry.run} />
+  );
+}
+
+/** Says why a server's data is not current, and what to do. Renders nothing while it is current. */
+export function ConnectionBanner({ server }: { server: Server }) {
+  const connection = useConnection(server.id);
+  const isCurrent = useClockValue((now) => isDataCurrent(connection, server.pollSeconds, now));
+  const { problem, lastSeenAt, failureCount } = connection;
+  if (problem === null && (isCurrent || lastSeenAt === null)) return null;
+
+  const { title, nextStep } = problem ? describeProblem(problem) : OLD_DATA_DIAGNOSIS;
+  const isBlocked = needsRepairing(problem);
+  const tone = isBlocked || failureCount >= UNREACHABLE_FAILURE_COUNT ? 'danger' : 'warning';
+
+  return (
+    <View testID="connection-banner">
+      <Banner
+        tone={tone}
+        icon={isBlocked ? 'lock-closed' : 'cloud-offline'}
+        title={title}
+        message={nextStep}
+      >
+        {problem && <ProblemFingerprints problem={problem} />}
+        <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-3">
+          {lastSeenAt !== null && (
+            <ToggleableTime prefix="Last updated " color="foreground" timestamp={lastSeenAt} />
+          )}
+          {isBlocked ? (
+            <Button label="Re-pair" onPress={() => router.push(getRepairingRoute(server.id))} />
+          ) : (
+            <RetryButton serverId={server.id} />
+          )}
+        </View>
+      </Banner>
+    </View>
+  );
 }
