@@ -39,6 +39,9 @@ module.exports = {
     ],
   },
   plugins: [
+    // Mods run in reverse order, so this one must precede the plugins whose entitlement it removes.
+    './plugins/without-remote-push',
+    ['./plugins/with-storage-size', { megabytes: 256 }],
     'expo-router',
     'expo-font',
     'expo-background-task',

@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, before, describe, it } from 'node:test';
+
+import { runExpo } from './run-expo';
+
+const PREBUILD_INPUTS = [
+  'app.config.js',
+  'package.json',
+  'assets',
+  'constants',
+  'modules',
+  'plugins',
+  'widgets',
+];
+const ANDROID_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const INFO_PLIST = 'ios/Nightjar/Info.plist';
+const ENTITLEMENTS = 'ios/Nightjar/Nightjar.entitlements';
+
+// Prebuild runs in a copy, so that it leaves a developer's own ios/ and android/ unchanged.
+const projectDirectory = mkdtempSync(path.join(tmpdir(), 'nightjar-prebuild-'));
+
+function readProjectFile(filePath: string): string {
+  return readFileSync(path.join(projectDirectory, filePath), 'utf8');
+}
+
+function listCaptures(filePath: string, pattern: RegExp): (string | undefined)[] {
+  return [...readProjectFile(filePath).matchAll(pattern)].map((match) => match[1]).sort();
+}
+
+describe('prebuilt projects', () => {
+  before(() => {
+    for (const input of PREBUILD_INPUTS) {
+      cpSync(input, path.join(projectDirectory, input), { recursive: true });
+    }
+    symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
+    runExpo(['prebuild', '--no-install'], projectDirectory);
+  });
+
+  after(() => rmSync(projectDirectory, { recursive: true }));
+
+  it('iOS asks only for the calendar, the camera and the local network', () => {
+    assert.deepEqual(listCaptures(INFO_PLIST, /<key>NS(\w+)UsageDescription</g), [
+      'Calendars',
+      'CalendarsFullAccess',
+      'Camera',
+      'LocalNetwork',
+    ]);
+  });
+
+  it('iOS has no default permission text', () => {
+    assert.doesNotMatch(readProjectFile(INFO_PLIST), /Allow \$\(PRODUCT_NAME\)/);
+  });
+
+  it('iOS has NSAllowsArbitraryLoads as its only ATS key, since any other overrides it', () => {
+    assert.deepEqual(listCaptures(INFO_PLIST, /<key>(NSAllows\w+)</g), ['NSAllowsArbitraryLoads']);
+  });
+
+  it('iOS may browse for schedulers', () => {
+    assert.match(readProjectFile(INFO_PLIST), /_cronstable\._tcp/);
+  });
+
+  it('iOS may run the background task', () => {
+    assert.match(readProjectFile(INFO_PLIST), /BGTaskSchedulerPermittedIdentifiers/);
+  });
+
+  it('iOS keeps the default that excludes AsyncStorage from backups', () => {
+    assert.doesNotMatch(readProjectFile(INFO_PLIST), /RCTAsyncStorageExcludeFromBackup/);
+  });
+
+  it('iOS may post time-sensitive notifications', () => {
+    assert.match(readProjectFile(ENTITLEMENTS), /usernotifications\.time-sensitive/);
+  });
+
+  it('iOS has no APNs entitlement', () => {
+    assert.doesNotMatch(readProjectFile(ENTITLEMENTS), /aps-environment/);
+  });
+
+  it('Android adds only the permissions that the app uses', () => {
+    assert.deepEqual(
+      listCaptures(ANDROID_MANIFEST, /<uses-permission android:name="[\w.]+\.(\w+)"\/>/g),
+      ['CAMERA', 'INTERNET', 'READ_CALENDAR', 'VIBRATE', 'WRITE_CALENDAR'],
+    );
+  });
+
+  it('Android has no cloud backup', () => {
+    assert.match(readProjectFile(ANDROID_MANIFEST), /android:allowBackup="false"/);
+  });
+
+  it('Android allows plain HTTP', () => {
+    assert.match(readProjectFile(ANDROID_MANIFEST), /android:usesCleartextTraffic="true"/);
+  });
+
+  it('Android raises the AsyncStorage limit', () => {
+    assert.match(readProjectFile('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=256$/m);
+  });
+});
