@@ -31,6 +31,8 @@ module.exports = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: colors.card,
     },
+    // The page at the end of a snooze or a quiet period needs an exact alarm.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
