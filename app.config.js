@@ -34,6 +34,8 @@ module.exports = {
     // The page at the end of a snooze or a quiet period needs an exact alarm.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'com.google.android.c2dm.permission.RECEIVE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -70,6 +72,19 @@ module.exports = {
       },
     ],
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          // Android 15 stops a dataSync service after 6 hours a day.
+          foregroundService: {
+            types: ['specialUse'],
+            specialUseSubtype:
+              'Holds the connection that delivers on-call alerts without a push vendor',
+          },
+        },
+      },
+    ],
     ...widgetPlugins,
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
