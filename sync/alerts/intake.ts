@@ -15,7 +15,7 @@ import {
 } from '@/utils/alerts/identity';
 import { selectExpiredAlerts } from '@/utils/alerts/retention';
 
-const DELAYED_ALERT_AGE_MS = 10 * MINUTE_MS;
+export const DELAYED_ALERT_AGE_MS = 10 * MINUTE_MS;
 
 /** Indexes the stored alerts that can match `events`, on every saved node of the cluster. */
 function indexAlertsBySubject(serverIds: string[], events: readonly AlertEvent[]) {
