@@ -1,0 +1,3 @@
+import { runRelay } from './run-relay';
+
+void runRelay({ environment: process.env, getTime: Date.now });
