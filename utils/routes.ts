@@ -2,8 +2,6 @@ import { base64urlnopad } from '@scure/base';
 import { attempt } from 'es-toolkit';
 import type { Href } from 'expo-router';
 
-import type { Run } from '@/types/run';
-
 export const SERVER_SEGMENTS = ['jobs', 'workflows', 'nodes', 'schedule'] as const;
 export type ServerSegment = (typeof SERVER_SEGMENTS)[number];
 
@@ -32,15 +30,6 @@ export function getRepairingRoute(serverId: string): Href {
 
 export function getJobRoute(serverId: string, jobName: string): Href {
   return `/servers/${serverId}/job?job=${encodeNameParam(jobName)}`;
-}
-
-/** A finished run is identified by its end time. A null `run` opens the running instance. */
-export function getRunRoute(
-  serverId: string,
-  jobName: string,
-  run: Pick<Run, 'endedAt'> | null,
-): Href {
-  return `/servers/${serverId}/run?job=${encodeNameParam(jobName)}&endedAt=${run?.endedAt ?? ''}`;
 }
 
 export function getWorkflowRunRoute(serverId: string, workflowName: string, runKey: string): Href {

@@ -1,0 +1,24 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useServices } from '@/contexts/services-context';
+import { getDaemonClient } from '@/sync/daemon-clients';
+import { INITIAL_LOG_SNAPSHOT, LogSession, type LogSnapshot } from '@/sync/logs/log-session';
+import type { Server } from '@/types/server';
+
+/** Runs `followLog` while the component is mounted. Key the component by the log's identity. */
+export function useLogSession(
+  server: Server,
+  followLog: (session: LogSession) => Promise<void>,
+): LogSnapshot {
+  const services = useServices();
+  const [snapshot, setSnapshot] = useState(INITIAL_LOG_SNAPSHOT);
+  const startSession = useEffectEvent((session: LogSession) => session.start(followLog));
+
+  useEffect(() => {
+    const session = new LogSession(getDaemonClient(services, server), setSnapshot);
+    void startSession(session);
+    return () => session.close();
+  }, [services, server]);
+
+  return snapshot;
+}
