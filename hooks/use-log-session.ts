@@ -1,24 +1,24 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/services-context';
 import { getDaemonClient } from '@/sync/daemon-clients';
 import { INITIAL_LOG_SNAPSHOT, LogSession, type LogSnapshot } from '@/sync/logs/log-session';
 import type { Server } from '@/types/server';
 
-/** Runs `followLog` while the component is mounted. Key the component by the log's identity. */
+/** Runs the first render's `followLog` until unmount. Key the component by the log's identity. */
 export function useLogSession(
   server: Server,
   followLog: (session: LogSession) => Promise<void>,
 ): LogSnapshot {
   const services = useServices();
   const [snapshot, setSnapshot] = useState(INITIAL_LOG_SNAPSHOT);
-  const startSession = useEffectEvent((session: LogSession) => session.start(followLog));
+  const [initialFollowLog] = useState(() => followLog);
 
   useEffect(() => {
     const session = new LogSession(getDaemonClient(services, server), setSnapshot);
-    void startSession(session);
+    void session.start(initialFollowLog);
     return () => session.close();
-  }, [services, server]);
+  }, [services, server, initialFollowLog]);
 
   return snapshot;
 }

@@ -45,12 +45,20 @@ export function selectJobLogs(logs: KeptLogs, jobName: string): KeptLog[] {
   return selectSubjectLogs(logs, getJobSubject(jobName));
 }
 
-export function findRunLog(logs: KeptLogs, jobName: string, run: RunReference | null): KeptLog | undefined {
+export function findRunLog(
+  logs: KeptLogs,
+  jobName: string,
+  run: RunReference | null,
+): KeptLog | undefined {
   return selectJobLogs(logs, jobName).findLast((log) => isSameRun(log.run, run));
 }
 
 /** The log of the last success before `run`, or else of the first one after it. */
-export function findSuccessLog(logs: KeptLogs, jobName: string, run: RunReference): KeptLog | undefined {
+export function findSuccessLog(
+  logs: KeptLogs,
+  jobName: string,
+  run: RunReference,
+): KeptLog | undefined {
   const successLogs = selectJobLogs(logs, jobName).filter((log) => log.run?.state === 'succeeded');
   return successLogs.findLast((log) => log.occurredAt < getRunTimestamp(run)) ?? successLogs[0];
 }

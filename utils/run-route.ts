@@ -16,7 +16,11 @@ export function getRunRoute(serverId: string, jobName: string, run: RunReference
 }
 
 /** Returns null for the route of the running instance. */
-export function parseRunReference({ startedAt, endedAt, node }: RunRouteParams): RunReference | null {
+export function parseRunReference({
+  startedAt,
+  endedAt,
+  node,
+}: RunRouteParams): RunReference | null {
   if (!startedAt && !endedAt) return null;
   return {
     startedAt: startedAt ? Number(startedAt) : null,

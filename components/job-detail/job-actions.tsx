@@ -11,7 +11,11 @@ import { getNameDenial } from '@/sync/job-actions/action-errors';
 import { DISABLED_JOB_MESSAGE } from '@/sync/job-actions/start-job';
 import type { Job } from '@/types/job';
 import type { Server } from '@/types/server';
-import { type ActionConfirmation, getActionConfirmation, type JobAction } from '@/utils/jobs/action-confirmation';
+import {
+  type ActionConfirmation,
+  getActionConfirmation,
+  type JobAction,
+} from '@/utils/jobs/action-confirmation';
 
 import { PauseSheet } from './pause-sheet';
 
@@ -43,7 +47,11 @@ export function JobActions({ server, job, hasQuickPause = false }: JobActionsPro
     else onAccept();
   }
 
-  const buttonProps = { variant: 'secondary', className: 'grow', isDisabled: denial !== null } as const;
+  const buttonProps = {
+    variant: 'secondary',
+    className: 'grow',
+    isDisabled: denial !== null,
+  } as const;
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-2">

@@ -7,7 +7,7 @@ import { TextField } from '@/components/ui/text-field';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { useNow } from '@/hooks/use-now';
 import type { PauseRequest } from '@/services/daemon/job-controls';
-import { formatDeadline } from '@/utils/jobs/job-texts';
+import { formatShortTime } from '@/utils/jobs/job-texts';
 
 /** The daemon accepts at most 30 days and a note of 500 characters. */
 const MAX_NOTE_LENGTH = 500;
@@ -56,7 +56,7 @@ export function PauseSheet({ isOpen, serverId, onPause, onClose }: PauseSheetPro
           <ListRow
             key={label}
             title={label}
-            value={`until ${formatDeadline(now + durationMs, now)}`}
+            value={`until ${formatShortTime(now + durationMs, now)}`}
             trailing={false}
             onPress={() => submitPause(durationMs)}
           />

@@ -1,6 +1,121 @@
-// TODO(jobs): implement.
-import type { Server } from '@/types/server';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 
-export function JobsBoard(_props: { server: Server }) {
-  return null;
+import { ConnectionBanner } from '@/components/connection/connection-banner';
+import { IconButton } from '@/components/ui/icon-button';
+import { PullToRefresh } from '@/components/ui/pull-to-refresh';
+import { SearchField } from '@/components/ui/search-field';
+import { Sheet } from '@/components/ui/sheet';
+import { JOB_STATUS_APPEARANCES } from '@/components/ui/status-appearances';
+import { Text } from '@/components/ui/text';
+import { useServices } from '@/contexts/services-context';
+import { useUserTags } from '@/store/job-tags-store';
+import { useJobs } from '@/store/jobs-store';
+import { pollServer } from '@/sync/polling/poll-server';
+import type { Server } from '@/types/server';
+import { formatCount } from '@/utils/format';
+import {
+  type BoardEntry,
+  buildBoardEntries,
+  filterEntries,
+  type JobFilters,
+  NO_FILTERS,
+} from '@/utils/jobs/board';
+
+import { EmptyBoard } from './empty-board';
+import { JobFilterForm } from './job-filter-form';
+import { JobRow } from './job-row';
+
+/** Anchoring to the first visible row would hide a job that fails and moves above it. */
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+function listFilterLabels({ statuses, tags }: JobFilters): string[] {
+  const statusLabels = statuses.map((status) => JOB_STATUS_APPEARANCES[status].label);
+  return [...statusLabels, ...tags.map((tag) => `#${tag}`)];
+}
+
+export function JobsBoard({ server }: { server: Server }) {
+  const services = useServices();
+  const listRef = useRef<FlashListRef<BoardEntry>>(null);
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+
+  // The typed character paints first, and the list follows.
+  const deferredQuery = useDeferredValue(query);
+  const jobs = useJobs(server.id);
+  const userTags = useUserTags(server.id);
+  // Explicit, because the compiler would merge this with the filter and sort on every keystroke.
+  const entries = useMemo(() => buildBoardEntries(jobs, userTags), [jobs, userTags]);
+  const matches = filterEntries(entries, deferredQuery, filters);
+  const filterLabels = listFilterLabels(filters);
+  const isNarrowed = filterLabels.length > 0 || matches.length < entries.length;
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [deferredQuery, filters]);
+
+  function showAllJobs(): void {
+    setQuery('');
+    setFilters(NO_FILTERS);
+  }
+
+  return (
+    <View className="flex-1">
+      <View className="flex-row items-center gap-2 pl-4 pr-3">
+        <SearchField
+          label="Search jobs"
+          placeholder={`Search ${formatCount(entries.length, 'job')}`}
+          className="flex-1"
+          value={query}
+          onChangeText={setQuery}
+        />
+        <IconButton
+          icon="options-outline"
+          label="Filter jobs"
+          isActive={filterLabels.length > 0}
+          onPress={() => setIsFilterSheetOpen(true)}
+        />
+      </View>
+      <FlashList
+        ref={listRef}
+        testID="jobs-list"
+        data={matches}
+        keyExtractor={({ job }) => job.name}
+        renderItem={({ item }) => <JobRow serverId={server.id} entry={item} />}
+        ListHeaderComponent={
+          <View className="gap-2 px-4 py-1.5">
+            <ConnectionBanner server={server} />
+            {isNarrowed && (
+              <Text aria-live="polite" variant="footnote" color="muted">
+                {[formatCount(matches.length, 'match', 'matches'), ...filterLabels].join(' · ')}
+              </Text>
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyBoard serverId={server.id} hasJobs={entries.length > 0} onShowAll={showAllJobs} />
+        }
+        refreshControl={<PullToRefresh onRefresh={() => pollServer(services, server.id)} />}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        indicatorStyle="white"
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      <Sheet
+        isOpen={isFilterSheetOpen}
+        title="Filter jobs"
+        onClose={() => setIsFilterSheetOpen(false)}
+      >
+        <JobFilterForm
+          entries={entries}
+          filters={filters}
+          matchCount={matches.length}
+          onChange={setFilters}
+          onDone={() => setIsFilterSheetOpen(false)}
+        />
+      </Sheet>
+    </View>
+  );
 }

@@ -61,13 +61,19 @@ function KeptExcerpt({ server, jobName, run }: FailureLogExcerptProps) {
         <Text role="heading" variant="detailStrong" color="muted" className="flex-1">
           Last log lines
         </Text>
-        <IconButton icon="share-outline" label="Share summary" onPress={() => shareRun(run, lines)} />
+        <IconButton
+          icon="share-outline"
+          label="Share summary"
+          onPress={() => shareRun(run, lines)}
+        />
       </View>
       <View className="px-1 pb-3">
         {excerptLines.map((line, index) => (
           <LogLineRow key={index} line={line} numberOfLines={3} />
         ))}
-        {excerptLines.length === 0 && <MissingExcerpt server={server} jobName={jobName} run={run} />}
+        {excerptLines.length === 0 && (
+          <MissingExcerpt server={server} jobName={jobName} run={run} />
+        )}
       </View>
       <View className="border-t border-line">
         <Button

@@ -15,7 +15,13 @@ interface LogSearchBarProps {
   onStep: (step: 1 | -1) => void;
 }
 
-export function LogSearchBar({ query, matchCount, matchPosition, onSearch, onStep }: LogSearchBarProps) {
+export function LogSearchBar({
+  query,
+  matchCount,
+  matchPosition,
+  onSearch,
+  onStep,
+}: LogSearchBarProps) {
   const hasMatches = matchCount > 0;
   const counter = query.trim() !== '' && (
     <Text aria-live="polite" variant="footnote" color="muted" className="pr-3">
@@ -34,8 +40,18 @@ export function LogSearchBar({ query, matchCount, matchPosition, onSearch, onSte
         trailing={counter}
         onChangeText={onSearch}
       />
-      <IconButton icon="chevron-up" label="Previous match" isDisabled={!hasMatches} onPress={() => onStep(-1)} />
-      <IconButton icon="chevron-down" label="Next match" isDisabled={!hasMatches} onPress={() => onStep(1)} />
+      <IconButton
+        icon="chevron-up"
+        label="Previous match"
+        isDisabled={!hasMatches}
+        onPress={() => onStep(-1)}
+      />
+      <IconButton
+        icon="chevron-down"
+        label="Next match"
+        isDisabled={!hasMatches}
+        onPress={() => onStep(1)}
+      />
     </View>
   );
 }

@@ -23,7 +23,11 @@ const STATUS_APPEARANCES: Record<LogViewerStatus | 'paused', StatusAppearance> =
   },
   failed: { label: 'The server refused the rest of this log', icon: 'warning', tone: 'danger' },
   complete: { label: 'Finished', icon: 'document-text-outline', tone: 'muted' },
-  replaced: { label: 'A newer run replaced the rest of this log', icon: 'warning', tone: 'warning' },
+  replaced: {
+    label: 'A newer run replaced the rest of this log',
+    icon: 'warning',
+    tone: 'warning',
+  },
   kept: { label: 'Kept on this phone', icon: 'phone-portrait-outline', tone: 'muted' },
   pushed: { label: 'Kept from the alert', icon: 'notifications-outline', tone: 'muted' },
 };
@@ -33,11 +37,22 @@ export function LogStatusBar({ status }: { status: LogViewerStatus | 'paused' })
   return (
     <View className="flex-row items-center gap-1.5 border-b border-line px-3 py-2">
       <Icon name={icon} size={14} color={tone} />
-      <Text testID="log-status" aria-live="polite" variant="footnoteStrong" color={tone} className="flex-1">
+      <Text
+        testID="log-status"
+        aria-live="polite"
+        variant="footnoteStrong"
+        color={tone}
+        className="flex-1"
+      >
         {label}
       </Text>
       {status !== 'pushed' && (
-        <Text aria-hidden variant="footnote" color="muted" className="border-l-[3px] border-danger pl-1.5">
+        <Text
+          aria-hidden
+          variant="footnote"
+          color="muted"
+          className="border-l-[3px] border-danger pl-1.5"
+        >
           stderr
         </Text>
       )}

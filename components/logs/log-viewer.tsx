@@ -15,7 +15,13 @@ import { LogList } from './log-list';
 import { LogSearchBar } from './log-search-bar';
 import { LogStatusBar, type LogViewerStatus } from './log-status-bar';
 
-const GROWING_STATUSES: LogViewerStatus[] = ['connecting', 'live', 'idle', 'reconnecting', 'stalled'];
+const GROWING_STATUSES: LogViewerStatus[] = [
+  'connecting',
+  'live',
+  'idle',
+  'reconnecting',
+  'stalled',
+];
 
 /** Explains why a log without paging may not start at its first line. */
 function describeMissingStart(log: LogWindow, status: LogViewerStatus): string | null {
@@ -29,11 +35,13 @@ function describeMissingStart(log: LogWindow, status: LogViewerStatus): string |
 interface LogViewerProps {
   log: LogWindow;
   status: LogViewerStatus;
+  /** Makes "First error" the main action. */
+  hasFailed: boolean;
   /** Given if the daemon serves this log in pages. */
   fetchOlderLines?: OlderLinesLoader;
 }
 
-export function LogViewer({ log, status, fetchOlderLines }: LogViewerProps) {
+export function LogViewer({ log, status, hasFailed, fetchOlderLines }: LogViewerProps) {
   const view = useLogView(log, fetchOlderLines);
   const copyText = useCopyText('Log copied');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -99,7 +107,7 @@ export function LogViewer({ log, status, fetchOlderLines }: LogViewerProps) {
         <Button
           label="First error"
           icon="locate"
-          variant={isGrowing ? 'secondary' : 'primary'}
+          variant={hasFailed ? 'primary' : 'secondary'}
           className="mr-auto shrink"
           onPress={view.focusFirstError}
         />
@@ -109,7 +117,11 @@ export function LogViewer({ log, status, fetchOlderLines }: LogViewerProps) {
           isActive={isSearchOpen}
           onPress={toggleSearch}
         />
-        <IconButton icon="copy-outline" label="Copy log" onPress={() => copyText(formatLogText(view.log.lines))} />
+        <IconButton
+          icon="copy-outline"
+          label="Copy log"
+          onPress={() => copyText(formatLogText(view.log.lines))}
+        />
         {isGrowing && view.isFollowing ? (
           <IconButton icon="pause" label="Pause log" onPress={view.pause} />
         ) : (

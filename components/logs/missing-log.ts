@@ -43,7 +43,11 @@ function describeEmptyLog(job: Job | undefined, isRunning: boolean): string {
 }
 
 /** Explains why a run of the paired node has no lines to show. */
-export function explainMissingLog(job: Job | undefined, run: Run | null, state: LogState): MissingLogExplanation {
+export function explainMissingLog(
+  job: Job | undefined,
+  run: Run | null,
+  state: LogState,
+): MissingLogExplanation {
   const icon = 'document-text-outline';
   if (run?.state === 'skipped') {
     return { icon, title: 'No log', message: 'This run was skipped, so it never started.' };

@@ -22,7 +22,8 @@ const NO_OUTPUT_YET: MissingLogExplanation = {
 const NO_LOG: MissingLogExplanation = {
   icon: 'document-text-outline',
   title: 'No log for this task',
-  message: 'The scheduler has a task’s log only while the task is running, and this phone has no copy.',
+  message:
+    'The scheduler has a task’s log only while the task is running, and this phone has no copy.',
 };
 
 interface TaskLogViewerProps {
@@ -54,13 +55,28 @@ function TaskLog({ server, task, isRunning, runId, hasFailed = false }: TaskLogV
   const streamedLogs = selectSubjectLogs(keptLogs, getStreamedTaskSubject(task));
 
   if (snapshot.log.lines.length > 0) {
-    return <LogViewer key="streamed" log={snapshot.log} status={isRunning ? snapshot.status : 'complete'} />;
+    return (
+      <LogViewer
+        key="streamed"
+        hasFailed={hasFailed}
+        log={snapshot.log}
+        status={isRunning ? snapshot.status : 'complete'}
+      />
+    );
   }
   if (pushedLogs.length + streamedLogs.length > 0) {
     const log = joinTaskAttempts([...pushedLogs, ...streamedLogs], isMapped);
-    return <LogViewer key="kept" log={log} status={streamedLogs.length > 0 ? 'kept' : 'pushed'} />;
+    return (
+      <LogViewer
+        key="kept"
+        hasFailed={hasFailed}
+        log={log}
+        status={streamedLogs.length > 0 ? 'kept' : 'pushed'}
+      />
+    );
   }
-  if (isRunning && snapshot.status === 'connecting') return <LoadingState label="Loading the log…" />;
+  if (isRunning && snapshot.status === 'connecting')
+    return <LoadingState label="Loading the log…" />;
   return (
     <ScrollBody>
       <EmptyState {...(isRunning ? (explainConnection(snapshot) ?? NO_OUTPUT_YET) : NO_LOG)} />

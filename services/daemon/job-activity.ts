@@ -7,6 +7,9 @@ import { buildPath } from './paths';
 import { fetchRuns, RUN_LIST_LIMIT, runSchema } from './runs';
 import { orNull } from './wire';
 
+/** An ended instance leaves the running list shortly before its run is recorded. */
+export const RUN_RECORDING_DELAY_MS = 500;
+
 /** What one job is doing on the paired node. */
 export interface JobActivity {
   /** One opaque ID for each running instance, oldest first. */

@@ -2,38 +2,31 @@ import { isAddressableName } from '@/services/daemon/paths';
 import { getConnectionProblem } from '@/services/transport/request-error';
 import type { ConnectionProblem } from '@/types/connection';
 import type { Job } from '@/types/job';
+import { isUnsentFailure } from '@/utils/connection-problem';
 import { describeProblem } from '@/utils/diagnosis';
+import { needsRepairing } from '@/utils/health';
 
-/** After these, the daemon may or may not have received the request. */
-const AMBIGUOUS_PROBLEM_KINDS: ConnectionProblem['kind'][] = [
-  'timeout',
-  'connection_lost',
-  'invalid_response',
-];
-const GATEWAY_ERROR_STATUSES = [502, 504];
+export const UNCONFIRMED_MESSAGE =
+  'The server did not confirm that. Check the job before you try again.';
 
-/** Returns why the job's name rules out every action, or null. */
+/** Returns why the job's name rules out every request for it, or null. */
 export function getNameDenial(job: Pick<Job, 'name'>): string | null {
   if (isAddressableName(job.name)) return null;
-  return `The scheduler cannot be asked about a job named “${job.name}”. Rename it on the server, without braces and not as “.” or “..”.`;
+  return `The scheduler takes no requests for a job named “${job.name}”. Rename it on the server: without braces, and not “.” or “..”.`;
 }
 
 export function describeJobProblem(problem: ConnectionProblem): string {
   if (problem.kind === 'http_error' && problem.status === 404) {
-    return 'This job is no longer on the server.';
+    return 'The server no longer has it.';
   }
   if (problem.kind === 'http_error' && problem.detail) return `The server said: ${problem.detail}`;
-  return describeProblem(problem).title;
+  return `${describeProblem(problem).title}.`;
 }
 
-/** Describes the failure of a request that changes a job. */
+/** Describes the failure of a request that changes a job, which may still have taken effect. */
 export function describeActionError(error: unknown): string {
   const problem = getConnectionProblem(error);
-  const isAmbiguous =
-    problem.kind === 'http_error'
-      ? GATEWAY_ERROR_STATUSES.includes(problem.status)
-      : AMBIGUOUS_PROBLEM_KINDS.includes(problem.kind);
-  return isAmbiguous
-    ? 'The server did not confirm that. Check the job before you try again.'
-    : describeJobProblem(problem);
+  const wasRefused =
+    needsRepairing(problem) || (problem.kind === 'http_error' && problem.detail !== null);
+  return wasRefused || isUnsentFailure(problem) ? describeJobProblem(problem) : UNCONFIRMED_MESSAGE;
 }

@@ -48,7 +48,10 @@ export function cancelJob(services: AppServices, server: Server, job: Job) {
       return { outcome: 'done', message: `Cancelled ${job.name}` };
     } catch (error) {
       if (!hasHttpStatus(error, 409)) throw error;
-      return { outcome: 'unchanged', message: 'Nothing to cancel: it is not running on this server.' };
+      return {
+        outcome: 'unchanged',
+        message: 'Nothing to cancel: it is not running on this server.',
+      };
     }
   });
 }

@@ -1,4 +1,4 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync, delay } from 'es-toolkit';
 
 import type { AppServices } from '@/services/app-services';
 import type { DaemonClient } from '@/services/daemon/client';
@@ -6,28 +6,33 @@ import {
   fetchJobActivity,
   fetchRunsEndedBetween,
   type JobActivity,
+  RUN_RECORDING_DELAY_MS,
 } from '@/services/daemon/job-activity';
 import { requestStart } from '@/services/daemon/job-controls';
 import { getConnectionProblem, hasHttpStatus } from '@/services/transport/request-error';
+import { getDaemonTime } from '@/store/connections-store';
+import { recordManualStart } from '@/store/manual-starts-store';
 import type { Job } from '@/types/job';
 import type { Server } from '@/types/server';
 
-import { describeActionError, describeJobProblem, getNameDenial } from './action-errors';
+import {
+  describeActionError,
+  describeJobProblem,
+  getNameDenial,
+  UNCONFIRMED_MESSAGE,
+} from './action-errors';
 import { getActionDenial } from '../action-permission';
 import { getDaemonClient } from '../daemon-clients';
 import { pollServer } from '../polling/poll-server';
 
 export const DISABLED_JOB_MESSAGE = 'This job is disabled on the server, so it cannot be run.';
+const ALREADY_RUNNING_MESSAGE = 'Not started: it is already running.';
+const NO_NEW_RUN_MESSAGE = 'Not started: the server shows no new run.';
 
 export interface StartResult {
   outcome: 'started' | 'queued' | 'not_started' | 'failed';
   message: string;
 }
-
-const ALREADY_RUNNING: StartResult = {
-  outcome: 'not_started',
-  message: 'Not started: it is already running.',
-};
 
 function describeRefusal(error: unknown): string {
   return `Not started. ${describeJobProblem(getConnectionProblem(error))}`;
@@ -44,25 +49,34 @@ async function hasNewRun(client: DaemonClient, jobName: string, before: JobActiv
   return endedRuns === null || endedRuns.length > endedInstanceCount;
 }
 
+async function verifyStart(
+  client: DaemonClient,
+  jobName: string,
+  before: JobActivity,
+): Promise<StartResult> {
+  const [error, hasStarted] = await attemptAsync(async () => {
+    if (await hasNewRun(client, jobName, before)) return true;
+    await delay(RUN_RECORDING_DELAY_MS);
+    return hasNewRun(client, jobName, before);
+  });
+  if (error) return { outcome: 'failed', message: UNCONFIRMED_MESSAGE };
+  if (hasStarted) return { outcome: 'started', message: `Started ${jobName}` };
+  const message = before.instanceIds.length > 0 ? ALREADY_RUNNING_MESSAGE : NO_NEW_RUN_MESSAGE;
+  return { outcome: 'not_started', message };
+}
+
 async function sendStart(client: DaemonClient, jobName: string): Promise<StartResult> {
   const [readError, before] = await attemptAsync(() => fetchJobActivity(client, jobName));
   if (!before) return { outcome: 'failed', message: describeRefusal(readError) };
-  const wasRunning = before.instanceIds.length > 0;
 
-  try {
-    if ((await requestStart(client, jobName)) === 'queued') {
-      return { outcome: 'queued', message: `Queued ${jobName}. It runs when its pool has room.` };
-    }
-    if (await hasNewRun(client, jobName, before)) {
-      return { outcome: 'started', message: `Started ${jobName}` };
-    }
-    if (wasRunning) return ALREADY_RUNNING;
-    return { outcome: 'not_started', message: 'Not started: the server began no new run.' };
-  } catch (error) {
-    if (!hasHttpStatus(error, 409)) return { outcome: 'failed', message: describeActionError(error) };
-    if (wasRunning) return ALREADY_RUNNING;
-    return { outcome: 'not_started', message: describeRefusal(error) };
+  const [error, response] = await attemptAsync(() => requestStart(client, jobName));
+  if (response === 'accepted') return verifyStart(client, jobName, before);
+  if (response === 'queued') {
+    return { outcome: 'queued', message: `Queued ${jobName}. It runs when its pool has room.` };
   }
+  if (!hasHttpStatus(error, 409)) return { outcome: 'failed', message: describeActionError(error) };
+  const message = before.instanceIds.length > 0 ? ALREADY_RUNNING_MESSAGE : describeRefusal(error);
+  return { outcome: 'not_started', message };
 }
 
 /** Never rejects. The outcome is `started` only if a new run was seen on the daemon. */
@@ -75,7 +89,11 @@ export async function startJob(
   if (denial) return { outcome: 'not_started', message: denial };
   if (!job.isEnabled) return { outcome: 'not_started', message: DISABLED_JOB_MESSAGE };
 
+  const requestedAt = getDaemonTime(server.id);
   const result = await sendStart(getDaemonClient(services, server), job.name);
+  if (result.outcome === 'started' || result.outcome === 'queued') {
+    recordManualStart(server.id, { jobName: job.name }, requestedAt);
+  }
   void pollServer(services, server.id);
   return result;
 }

@@ -33,7 +33,11 @@ export async function captureRunLog(
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), CAPTURE_TIMEOUT_MS);
   try {
-    const ending = await readFinishedLog({ client, buffer, signal: controller.signal }, jobName, run);
+    const ending = await readFinishedLog(
+      { client, buffer, signal: controller.signal },
+      jobName,
+      run,
+    );
     if (ending === 'complete') keepRunLog(serverId, jobName, run, buffer.getWindow());
     return ending;
   } finally {

@@ -43,7 +43,10 @@ async function followInstance(session: LogSession, jobName: string, initial: Job
     );
     const activity = await session.runWithRetry(({ client }) => fetchJobActivity(client, jobName));
     if (!instance.isRunning(activity)) {
-      return { ending, run: await session.runWithRetry(() => instance.fetchFinishedRun(activity)) };
+      return {
+        ending,
+        run: await session.runWithRetry(() => instance.waitForFinishedRun(activity)),
+      };
     }
     session.publish({ status: ending === 'replaced' ? 'replaced' : 'idle' });
     await session.sleep(REATTACH_DELAY_MS);
@@ -60,7 +63,8 @@ async function followFinishedRun(session: LogSession, jobName: string, run: Run 
 
 async function followLatestRun(session: LogSession, jobName: string) {
   const activity = await session.runWithRetry(({ client }) => fetchJobActivity(client, jobName));
-  if (activity.instanceIds.length === 0) return followFinishedRun(session, jobName, activity.lastRun);
+  if (activity.instanceIds.length === 0)
+    return followFinishedRun(session, jobName, activity.lastRun);
 
   const [result] = await Promise.all([
     followInstance(session, jobName, activity),

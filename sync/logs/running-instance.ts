@@ -1,7 +1,12 @@
-import { sortBy } from 'es-toolkit';
+import { delay, sortBy } from 'es-toolkit';
 
 import type { DaemonClient } from '@/services/daemon/client';
-import { fetchRunsEndedBetween, type JobActivity } from '@/services/daemon/job-activity';
+import {
+  fetchJobActivity,
+  fetchRunsEndedBetween,
+  type JobActivity,
+  RUN_RECORDING_DELAY_MS,
+} from '@/services/daemon/job-activity';
 import type { Run } from '@/types/run';
 import { getRunTimestamp, isSameRun } from '@/utils/run-identity';
 
@@ -26,5 +31,12 @@ export function trackInstance(client: DaemonClient, jobName: string, initial: Jo
     return isSameRun(await fetchFinishedRun(activity), activity.lastRun);
   }
 
-  return { isRunning, isServed, fetchFinishedRun };
+  async function waitForFinishedRun(activity: JobActivity): Promise<Run | null> {
+    const run = await fetchFinishedRun(activity);
+    if (run) return run;
+    await delay(RUN_RECORDING_DELAY_MS);
+    return fetchFinishedRun(await fetchJobActivity(client, jobName));
+  }
+
+  return { isRunning, isServed, waitForFinishedRun };
 }

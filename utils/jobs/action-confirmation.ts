@@ -18,10 +18,17 @@ function getOwnerConfirmation(action: JobAction, job: Job, nodeName: string): Ac
   const { verb, effect } = {
     start: { verb: 'Run', effect: `The run would start there, not on ${owner}.` },
     cancel: { verb: 'Cancel', effect: `Only a run there is stopped. One on ${owner} goes on.` },
-    pause: { verb: 'Pause', effect: `${owner} keeps running it unless the nodes share their state.` },
-    resume: { verb: 'Resume', effect: `A pause on ${owner} stays unless the nodes share their state.` },
+    pause: {
+      verb: 'Pause',
+      effect: `${owner} keeps running it unless the nodes share their state.`,
+    },
+    resume: {
+      verb: 'Resume',
+      effect: `A pause on ${owner} stays unless the nodes share their state.`,
+    },
   }[action];
-  const overlap = action === 'start' && job.isRunning && `It is already running. ${OVERLAP_WARNING}`;
+  const overlap =
+    action === 'start' && job.isRunning && `It is already running. ${OVERLAP_WARNING}`;
   return {
     title: `${owner} owns this job`,
     message: compact([`You are connected to ${nodeName}.`, effect, overlap]).join(' '),

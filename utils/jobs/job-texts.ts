@@ -11,12 +11,12 @@ import { describeRunOutcome } from '../run-outcome';
 import { isFailedState } from '../run-state';
 
 /** For example `21:05` today, and `Sat 9 Jan, 21:05` on another day. */
-export function formatDeadline(timestamp: number, now: number): string {
+export function formatShortTime(timestamp: number, now: number): string {
   return format(timestamp, isSameDay(timestamp, now) ? 'HH:mm' : 'EEE d MMM, HH:mm');
 }
 
 export function describePause(until: number | null, now: number): string {
-  return until === null ? 'Paused' : `Paused until ${formatDeadline(until, now)}`;
+  return until === null ? 'Paused' : `Paused until ${formatShortTime(until, now)}`;
 }
 
 export function describeOutcomeWithNode(run: Run): string {
@@ -24,40 +24,51 @@ export function describeOutcomeWithNode(run: Run): string {
   return run.peerName === null ? outcome : `${outcome} on ${run.peerName}`;
 }
 
-/** For example `Exit code 1 · took 2.5 s`. */
-export function describeRunResult({ exitCode, durationMs }: Run): string {
+/** For example `Exit code 0 · Took 2.5 s`. A timeout has no exit code of its own. */
+export function describeRunResult(run: Run): string {
+  const { state, exitCode, durationMs } = run;
+  const isCodeExplained =
+    state === 'timed_out' || describeRunOutcome(run).includes(`code ${exitCode}`);
   return compact([
-    exitCode !== null && `Exit code ${exitCode}`,
-    durationMs !== null && `took ${formatDuration(durationMs)}`,
+    exitCode !== null && !isCodeExplained && `Exit code ${exitCode}`,
+    durationMs !== null && `Took ${formatDuration(durationMs)}`,
   ]).join(' · ');
 }
 
-function describeLastRun(run: Run, now: number): string {
-  const endTime = run.endedAt !== null && formatRelativeTime(run.endedAt, now);
-  return compact([describeOutcomeWithNode(run), endTime]).join(' · ');
-}
-
-/** The most important fact about the job's current state. */
-export function describeJobState(job: Job, now: number): string {
-  const { lastRun } = job;
-  if (job.status === 'failed') {
-    const isLatest = lastRun !== null && isFailedState(lastRun.state);
-    return isLatest ? describeLastRun(lastRun, now) : 'Its last completed run failed';
-  }
+/** Returns the fact that matters more than the outcome of `run`, if there is one. */
+function describeCondition(job: Job, run: Run | null): string | null {
+  if (job.status === 'failed')
+    return isFailedState(run?.state) ? null : 'Its last completed run failed';
   const breach = job.slaBreaches.find(({ check }) => check === job.status);
   if (breach) return describeSlaBreach(breach);
   if (job.status === 'unknown') {
     return job.ownerPeerName
       ? `Its state on ${job.ownerPeerName} cannot be read`
-      : 'Its state could not be read';
+      : 'Its state cannot be read';
   }
-  if (job.isRunning) return 'Running now';
-  return lastRun ? describeLastRun(lastRun, now) : 'No runs yet';
+  return job.isRunning ? 'Running now' : null;
+}
+
+/** `run` is the failure behind a failed status, or the job's last run. */
+export function describeJobHeadline(job: Job, run: Run | null): string {
+  return describeCondition(job, run) ?? (run ? describeOutcomeWithNode(run) : 'No runs yet');
+}
+
+/** The headline, with the last run's time if the headline is about that run. */
+export function describeJobState(job: Job, now: number): string {
+  const { lastRun } = job;
+  const endedAt = describeCondition(job, lastRun) === null && lastRun?.endedAt;
+  return compact([
+    describeJobHeadline(job, lastRun),
+    endedAt && formatRelativeTime(endedAt, now),
+  ]).join(' · ');
 }
 
 function describeDueTime(label: string, timestamp: number, now: number): string {
   const relativeTime = formatRelativeTime(timestamp, now);
-  return relativeTime.startsWith('in ') ? `${label} ${relativeTime}` : `${label} due ${relativeTime}`;
+  return relativeTime.startsWith('in ')
+    ? `${label} ${relativeTime}`
+    : `${label} due ${relativeTime}`;
 }
 
 export function describeNextRun(job: Job, now: number): string {
@@ -70,7 +81,11 @@ export function describeNextRun(job: Job, now: number): string {
 /** The next run and the last duration. */
 export function describeJobTiming(job: Job, now: number): string {
   const durationMs =
-    job.lastRun?.durationMs ?? job.recentRuns.findLast((run) => run.durationMs !== null)?.durationMs;
-  const nextRun = describeNextRun(job, now);
-  return typeof durationMs === 'number' ? `${nextRun} · took ${formatDuration(durationMs)}` : nextRun;
+    job.lastRun?.durationMs ??
+    job.recentRuns.findLast((run) => run.durationMs !== null)?.durationMs;
+  const isRunningAgain = job.isRunning && job.status !== 'running' && job.status !== 'long';
+  const nextRun = isRunningAgain ? 'Running now' : describeNextRun(job, now);
+  return typeof durationMs === 'number'
+    ? `${nextRun} · Last took ${formatDuration(durationMs)}`
+    : nextRun;
 }

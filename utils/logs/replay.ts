@@ -34,6 +34,8 @@ export function createReplayFilter(receivedLines: LogLine[]): (lines: LogLine[])
     if (overlapLength > replayedLines.length) return [];
 
     isAligned = true;
-    return overlapLength === 0 ? [GAP_NOTICE, ...replayedLines] : replayedLines.slice(overlapLength);
+    return overlapLength === 0
+      ? [GAP_NOTICE, ...replayedLines]
+      : replayedLines.slice(overlapLength);
   };
 }

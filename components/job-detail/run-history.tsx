@@ -1,0 +1,93 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { QueryContent } from '@/components/ui/query-content';
+import { Section } from '@/components/ui/section';
+import { RUN_STATE_APPEARANCES } from '@/components/ui/status-appearances';
+import { useClockValue } from '@/hooks/use-now';
+import { findRunLog, useKeptLogs } from '@/store/kept-logs-store';
+import type { Run } from '@/types/run';
+import { formatDuration, formatRelativeTime } from '@/utils/format';
+import { describeOutcomeWithNode, formatShortTime } from '@/utils/jobs/job-texts';
+import { getRunTimestamp } from '@/utils/run-identity';
+import { getRunRoute } from '@/utils/run-route';
+
+const COLLAPSED_RUN_COUNT = 5;
+
+interface RunRowProps {
+  serverId: string;
+  jobName: string;
+  run: Run;
+}
+
+function RunRow({ serverId, jobName, run }: RunRowProps) {
+  const timestamp = getRunTimestamp(run);
+  const timeText = useClockValue(
+    (now) => `${formatRelativeTime(timestamp, now)} · ${formatShortTime(timestamp, now)}`,
+    serverId,
+  );
+  const keptLog = findRunLog(useKeptLogs(serverId), jobName, run);
+  const { icon, tone } = RUN_STATE_APPEARANCES[run.state];
+  return (
+    <ListRow
+      testID="run-row"
+      icon={icon}
+      iconColor={tone}
+      title={describeOutcomeWithNode(run)}
+      subtitle={compact([timeText, keptLog?.lines.length && 'Log kept']).join(' · ')}
+      value={run.durationMs === null ? undefined : formatDuration(run.durationMs)}
+      onPress={() => router.push(getRunRoute(serverId, jobName, run))}
+    />
+  );
+}
+
+interface RunHistoryProps extends Omit<RunRowProps, 'run'> {
+  /** Newest first. It has the last run even while `query` has no data. */
+  runs: Run[];
+  query: UseQueryResult<Run[]>;
+}
+
+export function RunHistory({ runs, query, ...rowProps }: RunHistoryProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleRuns = isExpanded ? runs : runs.slice(0, COLLAPSED_RUN_COUNT);
+
+  return (
+    <Section title="History">
+      {runs.length > 0 && (
+        <RowGroup>
+          {visibleRuns.map((run) => (
+            <RunRow
+              key={`${run.peerName}:${run.startedAt}:${run.endedAt}`}
+              run={run}
+              {...rowProps}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {runs.length > COLLAPSED_RUN_COUNT && (
+        <Button
+          label={isExpanded ? 'Show fewer runs' : `Show all ${runs.length} runs`}
+          variant="link"
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      <QueryContent query={query} subject="the history">
+        {() =>
+          runs.length === 0 && (
+            <RowGroup>
+              <ListRow
+                icon="time-outline"
+                title="No finished runs"
+                subtitle="Each run appears here when it ends."
+              />
+            </RowGroup>
+          )
+        }
+      </QueryContent>
+    </Section>
+  );
+}

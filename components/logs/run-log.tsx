@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ConnectionBanner } from '@/components/connection/connection-banner';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useServices } from '@/contexts/services-context';
+import { useLogSession } from '@/hooks/use-log-session';
+import { useShareRun } from '@/hooks/use-share-run';
+import { findRunLog, findSuccessLog, useKeptLogs } from '@/store/kept-logs-store';
+import { followRunLog } from '@/sync/logs/follow-run-log';
+import { pollServer } from '@/sync/polling/poll-server';
+import type { Run } from '@/types/run';
+import type { Server } from '@/types/server';
+import { getJobRoute } from '@/utils/routes';
+import { isFailedState } from '@/utils/run-state';
+
+import { LogChanges } from './log-changes';
+import { RunDetails } from './run-details';
+import { RunHeadline } from './run-headline';
+import { RunOutput } from './run-output';
+
+const TABS = [
+  { value: 'log', label: 'Log' },
+  { value: 'changes', label: 'Changes' },
+  { value: 'details', label: 'Details' },
+] as const;
+const TABS_WITHOUT_CHANGES = TABS.filter(({ value }) => value !== 'changes');
+
+interface RunLogProps {
+  server: Server;
+  jobName: string;
+  /** Null attaches to the latest run, and stays with that run after it ends. */
+  finishedRun: Run | null;
+}
+
+export function RunLog({ server, jobName, finishedRun }: RunLogProps) {
+  const services = useServices();
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('log');
+  const shareRun = useShareRun(server.name, jobName);
+  const snapshot = useLogSession(server, async (session) => {
+    await followRunLog(session, server.id, jobName, finishedRun);
+    if (finishedRun === null) await pollServer(services, server.id);
+  });
+
+  const run = finishedRun ?? snapshot.run;
+  const keptLogs = useKeptLogs(server.id);
+  const keptLog = findRunLog(keptLogs, jobName, run);
+  const isComparable = run && isFailedState(run.state) && Boolean(keptLog?.lines.length);
+  const successLog = isComparable ? findSuccessLog(keptLogs, jobName, run) : undefined;
+  const { lines } = snapshot.log.lines.length === 0 && keptLog ? keptLog : snapshot.log;
+
+  return (
+    <Screen
+      title={jobName || 'Run'}
+      subtitle={server.name}
+      parentRoute={getJobRoute(server.id, jobName)}
+      actions={
+        run && (
+          <IconButton
+            icon="share-outline"
+            label="Share summary"
+            onPress={() => shareRun(run, lines)}
+          />
+        )
+      }
+    >
+      {run && (
+        <View className="gap-2 px-4 pb-2">
+          <RunHeadline serverId={server.id} run={run} />
+          <SegmentedControl
+            label="Run sections"
+            options={successLog ? TABS : TABS_WITHOUT_CHANGES}
+            value={tab}
+            onChange={setTab}
+          />
+        </View>
+      )}
+      {tab === 'log' || run === null ? (
+        <RunOutput
+          server={server}
+          jobName={jobName}
+          run={run}
+          snapshot={snapshot}
+          keptLog={keptLog}
+        />
+      ) : (
+        <ScrollBody key={tab}>
+          <ConnectionBanner server={server} />
+          {tab === 'changes' && keptLog && successLog && (
+            <LogChanges log={keptLog} successLog={successLog} />
+          )}
+          {tab === 'details' && <RunDetails server={server} jobName={jobName} run={run} />}
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}
