@@ -1,6 +1,18 @@
-// TODO(network): implement.
 import type { ServerDiscovery } from '@/services/device/server-discovery';
+import type { ServiceAdvertisement } from '@/utils/nearby-servers';
+import { createStore } from 'zustand';
 
-export function createMemoryServerDiscovery(): ServerDiscovery {
-  return {};
+interface MemoryServerDiscovery extends ServerDiscovery {
+  setAdvertisements(advertisements: ServiceAdvertisement[]): void;
+}
+
+export function createMemoryServerDiscovery(): MemoryServerDiscovery {
+  const store = createStore<ServiceAdvertisement[]>(() => []);
+  return {
+    setAdvertisements: (advertisements) => store.setState(advertisements, true),
+    startBrowsing(onChange) {
+      onChange(store.getState());
+      return store.subscribe((advertisements) => onChange(advertisements));
+    },
+  };
 }

@@ -1,3 +1,6 @@
-// TODO(network): implement.
+import type { ServiceAdvertisement } from '@/utils/nearby-servers';
 
-export type ServerDiscovery = object;
+export interface ServerDiscovery {
+  /** Reports the current `_cronstable._tcp` services after each change. Returns its stop function. */
+  startBrowsing(onChange: (advertisements: ServiceAdvertisement[]) => void): () => void;
+}

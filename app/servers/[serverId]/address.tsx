@@ -1,0 +1,16 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+
+import { ServerGuard } from '@/components/server/server-guard';
+import { AddressEditor } from '@/components/server-settings/address-editor';
+
+export default function ServerAddressRoute() {
+  const params = useLocalSearchParams<{ slot?: string }>();
+  const slot = params.slot === 'secondary' ? 'secondary' : 'primary';
+  return (
+    <ServerGuard>
+      {(server) =>
+        server.isDemo ? <Redirect href="/" /> : <AddressEditor server={server} slot={slot} />
+      }
+    </ServerGuard>
+  );
+}

@@ -1,0 +1,53 @@
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+
+import { TRANSPORT_APPEARANCES } from '@/components/pairing/transport-appearances';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import type { AddressSlot } from '@/sync/pairing/edit-server';
+import type { Server, ServerAddress } from '@/types/server';
+import { getRepairingRoute } from '@/utils/routes';
+
+function getAddressRowProps({ baseUrl, transport, certFingerprint, headersRef }: ServerAddress) {
+  const { title, icon, iconColor } = TRANSPORT_APPEARANCES[transport];
+  const traits = compact([title, certFingerprint && 'pinned', headersRef && 'extra headers']);
+  return { icon, iconColor, subtitle: `${baseUrl}\n${traits.join(' · ')}` };
+}
+
+export function ConnectionSection({ server }: { server: Server }) {
+  const openAddress = (slot: AddressSlot) =>
+    router.push(`/servers/${server.id}/address?slot=${slot}`);
+
+  return (
+    <Section title="Connection">
+      <RowGroup>
+        <ListRow
+          title="First address"
+          {...getAddressRowProps(server)}
+          onPress={() => openAddress('primary')}
+        />
+        {server.secondaryAddress ? (
+          <ListRow
+            title="Second address"
+            {...getAddressRowProps(server.secondaryAddress)}
+            onPress={() => openAddress('secondary')}
+          />
+        ) : (
+          <ListRow
+            icon="add"
+            iconColor="link"
+            title="Add a second address"
+            subtitle="One for home and one for away"
+            onPress={() => openAddress('secondary')}
+          />
+        )}
+        <ListRow
+          icon="qr-code"
+          title="Re-pair this server"
+          subtitle="For a new token or certificate. History and tags stay."
+          onPress={() => router.push(getRepairingRoute(server.id))}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
