@@ -1,4 +1,61 @@
-// TODO(demo): implement.
-import type { Transport } from '@/services/transport/transport';
+import { RequestError } from '@/services/transport/request-error';
+import type { SocketListeners, Transport, TransportRequest } from '@/services/transport/transport';
 
-export const demoTransport = {} as Transport;
+import { acceptLogSocket } from './api/log-routes';
+import { READ_ROUTES } from './api/read-routes';
+import {
+  createErrorReply,
+  type DaemonRequest,
+  encodeReply,
+  findRoute,
+  HttpError,
+  type Reply,
+} from './api/router';
+import { findDemoDaemon } from './demo-fleet';
+
+function parseRequest({ url, method, headers, signal }: TransportRequest): DaemonRequest {
+  const { origin, pathname: path, searchParams: query } = new URL(url);
+  const daemon = findDemoDaemon(origin.replace(/^ws/, 'http'));
+  if (!daemon) throw new RequestError({ kind: 'dns_failure' });
+  const credential = { label: 'demo', scopes: ['view' as const] };
+  return { daemon, method, path, query, headers, credential, signal, now: daemon.getTime() };
+}
+
+function answerRequest(request: DaemonRequest): Reply {
+  try {
+    if (request.method !== 'GET') throw new HttpError(403, 'the demo has only the view scope');
+    const { route, parameters } = findRoute(READ_ROUTES, request);
+    return route.handle(request, ...parameters);
+  } catch (error) {
+    return createErrorReply(error);
+  }
+}
+
+async function serveSocket(request: TransportRequest, listeners: SocketListeners): Promise<void> {
+  let closeError: Error | null = null;
+  try {
+    const serveLog = acceptLogSocket(parseRequest(request));
+    if (!request.signal.aborted) listeners.onOpen();
+    await serveLog((text) => listeners.onMessage(text));
+  } catch (error) {
+    const status = error instanceof HttpError ? error.status : 500;
+    closeError = new RequestError({ kind: 'http_error', status, detail: null });
+  }
+  if (!request.signal.aborted) listeners.onClose(closeError);
+}
+
+/** Answers for the demo servers in process, and refuses every write. */
+export const demoTransport: Transport = {
+  async sendRequest(transportRequest) {
+    const request = parseRequest(transportRequest);
+    return encodeReply(answerRequest(request), request);
+  },
+
+  openSocket(target, listeners) {
+    const controller = new AbortController();
+    const request = { ...target, method: 'GET' as const, signal: controller.signal };
+    // As with a network socket, no listener runs before the caller has the socket.
+    queueMicrotask(() => void serveSocket(request, listeners));
+    return { sendText() {}, close: () => controller.abort() };
+  },
+};

@@ -3,6 +3,7 @@ import { JOB_ROUTES } from './job-routes';
 import { LOG_ROUTES } from './log-routes';
 import { NODE_ROUTES } from './node-routes';
 import { type DaemonRequest, defineGetRoute, type Reply } from './router';
+import { SCHEDULE_ROUTES } from './schedule-routes';
 import { STATE_ROUTES } from './state-routes';
 import { WORKFLOW_ROUTES } from './workflow-routes';
 
@@ -28,6 +29,7 @@ export const READ_ROUTES = [
   ...NODE_ROUTES,
   ...LOG_ROUTES,
   ...STATE_ROUTES,
+  ...SCHEDULE_ROUTES,
   defineGetRoute('/whoami', getIdentity),
   defineGetRoute('/version', () => ({ text: DAEMON_VERSION })),
   defineGetRoute('/push/devices', () => ({ body: { devices: [] } })),

@@ -13,7 +13,7 @@ export function formatExitReason(exitCode: number): string {
   return `failsWhen=nonzeroReturn and retcode=${exitCode}`;
 }
 
-export function summarizeResources(run: RunRecord, now = run.endedAt) {
+export function summarizeResources(run: RunRecord, now: number) {
   const samples = run.getSamples().filter((sample) => sample.at <= now);
   if (samples.length === 0) return null;
 
@@ -26,6 +26,14 @@ export function summarizeResources(run: RunRecord, now = run.endedAt) {
     max_rss_bytes: Math.max(...samples.map((sample) => sample.memoryBytes)),
     samples: samples.length,
   };
+}
+
+const finalResourcesByRun = new WeakMap<RunRecord, ReturnType<typeof summarizeResources>>();
+
+function getFinalResources(run: RunRecord) {
+  const resources = finalResourcesByRun.get(run) ?? summarizeResources(run, run.endedAt);
+  finalResourcesByRun.set(run, resources);
+  return resources;
 }
 
 export function serializeRunExtras(daemon: DaemonModel, job: JobModel, run: RunRecord) {
@@ -52,7 +60,7 @@ export function serializeRun(daemon: DaemonModel, job: JobModel, run: RunRecord)
     fail_reason:
       run.failReason ?? (run.outcome === 'failure' ? formatExitReason(run.exitCode) : null),
     skip_reason: isSkipped ? 'paused' : null,
-    resources: summarizeResources(run),
+    resources: getFinalResources(run),
     ranAt: isSkipped ? undefined : finishedAt,
     ...serializeRunExtras(daemon, job, run),
   };
@@ -68,7 +76,7 @@ function aggregateValues(values: (number | null | undefined)[]) {
 export function serializeRunStats(runs: RunRecord[]) {
   const countRuns = (outcome: RunOutcome) => runs.filter((run) => run.outcome === outcome).length;
   const verdictCount = countRuns('success') + countRuns('failure');
-  const resources = runs.map((run) => summarizeResources(run));
+  const resources = runs.map(getFinalResources);
   const duration = aggregateValues(runs.map(getDurationSeconds));
   const cpu = aggregateValues(resources.map((summary) => summary?.cpu_total_seconds));
   const memory = aggregateValues(resources.map((summary) => summary?.max_rss_bytes));
