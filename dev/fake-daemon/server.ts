@@ -27,6 +27,15 @@ function createStatusError(status: number): HttpError {
   return new HttpError(status, `${status}: ${STATUS_CODES[status]}`);
 }
 
+/** Returns a wrapper for a connection's writes. After one meets a `hang`, all are discarded. */
+function createWriteFilter(traffic: Traffic, path: string) {
+  let isStalled = false;
+  return (write: () => void): void => {
+    isStalled ||= traffic.findFault(path) === 'hang';
+    if (!isStalled) write();
+  };
+}
+
 function createHttpHandler(state: FakeState, traffic: Traffic) {
   async function createReply(received: ReceivedRequest, signal: AbortSignal): Promise<Reply> {
     const fault = traffic.findFault(received.path);
@@ -53,8 +62,9 @@ function createHttpHandler(state: FakeState, traffic: Traffic) {
         response.write(text.slice(0, text.length / 2), () => response.destroy()),
       );
     }
-    await readBody((text) => response.write(text));
-    response.end();
+    const filterWrite = createWriteFilter(traffic, received.path);
+    await readBody((text) => filterWrite(() => response.write(text)));
+    filterWrite(() => response.end());
   };
 }
 
@@ -76,8 +86,9 @@ function createUpgradeHandler(state: FakeState, traffic: Traffic) {
       received.status = 101;
       socketServer.handleUpgrade(message, connection, head, async (socket) => {
         socket.on('error', () => socket.terminate());
-        await serveLog((text) => socket.send(text));
-        socket.close(1000);
+        const filterWrite = createWriteFilter(traffic, received.path);
+        await serveLog((text) => filterWrite(() => socket.send(text)));
+        filterWrite(() => socket.close(1000));
       });
     } catch (error) {
       const { status = 500 } = convertError(error);

@@ -7,6 +7,7 @@ const MAX_RECORDED_REQUESTS = 10_000;
 /**
  * `hang` never answers, `reset` closes the connection, `html` serves a web page and a number is
  * an error status: none of them runs the route. `truncate` runs it and sends half of the body.
+ * `hang` also stalls the log streams and sockets that are already open.
  */
 export type Fault = 'hang' | 'reset' | 'html' | 'truncate' | number;
 
