@@ -93,6 +93,15 @@ export function iterateActiveSegments(prediction: Prediction, after: number, unt
   return iterateSegments(schedule, zone, Math.max(after, activeFrom - 1), until);
 }
 
+/** Returns the daemon's own next run without its jitter, or null if a pause skips it. */
+export function getAnnouncedFire(job: Job): number | null {
+  const { nextRunAt } = job;
+  if (nextRunAt === null || nextRunAt < getActiveFrom(job)) return null;
+  const nearestMinute = Math.round(nextRunAt / MINUTE_MS) * MINUTE_MS;
+  const isWholeMinute = Math.abs(nextRunAt - nearestMinute) < NEXT_RUN_TOLERANCE_MS / 2;
+  return isWholeMinute ? nearestMinute : Math.round(nextRunAt / SECOND_MS) * SECOND_MS;
+}
+
 /** Explains why `getPrediction(job)` is null. */
 export function describeUnpredictability(job: Job): string {
   const result = readCron(job.resolvedCron);

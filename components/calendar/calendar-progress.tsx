@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { useCalendarProgressStore } from '@/store/calendar-store';
+import { formatCount } from '@/utils/format';
+
+/** Shows the running write's progress in place of `children`. */
+export function CalendarProgress({ children }: { children: ReactNode }) {
+  const progress = useCalendarProgressStore((state) => state.progress);
+  if (!progress) return children;
+
+  const { doneCount, totalCount, stop } = progress;
+  return (
+    <View className="gap-3">
+      <View
+        role="progressbar"
+        accessible
+        aria-label="Updating the calendar"
+        aria-valuemin={0}
+        aria-valuemax={totalCount}
+        aria-valuenow={doneCount}
+        className="h-2 overflow-hidden rounded-full bg-line"
+      >
+        <View className="h-2 bg-accent" style={{ width: `${(100 * doneCount) / totalCount}%` }} />
+      </View>
+      <Text variant="detail" color="muted">
+        {doneCount.toLocaleString('en-US')} of {formatCount(totalCount, 'change')}
+      </Text>
+      <Button variant="secondary" label="Stop" onPress={stop} />
+    </View>
+  );
+}
