@@ -2,17 +2,16 @@
 
 export type WorkflowRunState = 'running' | 'waiting_approval' | 'succeeded' | 'failed' | 'unknown';
 
-/**
- * `blocked`: a dependency failed. `expanded`: a mapped task, whose instances hold the real states.
- * `interrupted`: the daemon crashed during the task.
- */
+/** `interrupted`: the daemon crashed during the task. */
+export type TaskFailure = 'failed' | 'timed_out' | 'interrupted';
+
+/** `blocked`: a dependency failed. `expanded`: a mapped task, whose instances hold the states. */
 export type TaskState =
   | WorkflowRunState
+  | TaskFailure
   | 'pending'
   | 'queued'
   | 'retrying'
-  | 'timed_out'
-  | 'interrupted'
   | 'blocked'
   | 'skipped'
   | 'expanded';
@@ -89,6 +88,8 @@ export interface WorkflowTask {
   pokeCount: number;
   /** The next retry or poke. */
   nextAttemptAt: number | null;
+  /** How the last attempt of a failed or retrying task failed. */
+  failure: TaskFailure | null;
   exitCode: number | null;
   /** The daemon's raw failure or skip reason. */
   reason: string | null;
@@ -146,7 +147,7 @@ export interface WorkflowSnapshot {
 export interface WorkflowOverview {
   /** Every `workflow.task` name, as the daemon labels a task's failure push. */
   qualifiedTaskNames: string[];
-  /** Workflows with a failed run that no later run has succeeded. */
+  /** Workflows with a failed run and no later success. */
   failedWorkflowNames: string[];
   pendingGates: PendingGate[];
   /** True if a workflow or run was malformed, in an unrecognized state or not fetched. */

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { hasHttpStatus } from '@/services/transport/request-error';
 import type {
   GateVerdict,
+  TaskFailure,
   TaskState,
   WorkflowRun,
   WorkflowRunReference,
@@ -77,7 +78,8 @@ const runSchema = z.object({
 type WireTask = z.infer<typeof taskSchema>;
 type WireRun = z.infer<typeof runSchema>;
 
-function mapFailedState({ exitCode, failReason }: WireTask): TaskState {
+function mapFailure({ state, exitCode, failReason }: WireTask): TaskFailure | null {
+  if (state !== 'failed' && state !== 'up_for_retry') return null;
   if (failReason === 'reconciled-crash') return 'interrupted';
   const hasTimedOut =
     failReason === 'sensor timed out' || mapRunState('failure', exitCode) === 'timed_out';
@@ -85,10 +87,9 @@ function mapFailedState({ exitCode, failReason }: WireTask): TaskState {
 }
 
 function mapTaskState(task: WireTask): TaskState {
-  if (task.state === 'failed') return mapFailedState(task);
   if (task.state === 'running' && task.awaitingApproval) return 'waiting_approval';
   if (task.state === 'pending' && task.queued) return 'queued';
-  return TASK_STATES.get(task.state) ?? 'unknown';
+  return TASK_STATES.get(task.state) ?? mapFailure(task) ?? 'unknown';
 }
 
 function mapVerdict({ approval, startedAt, finishedAt, expiresAt }: WireTask): GateVerdict | null {
@@ -112,13 +113,14 @@ function formatMapItem(item: unknown): string {
 function mapTask(key: string, task: WireTask): WorkflowTask {
   return {
     key,
-    id: task.id ?? key,
+    id: task.id ?? key.replace(/#\d+$/, ''),
     state: mapTaskState(task),
     startedAt: task.startedAt,
     endedAt: task.finishedAt,
     attemptCount: countAttempts(task),
     pokeCount: task.pokeCount,
     nextAttemptAt: task.state === 'up_for_retry' ? task.nextRetryAt : task.nextPokeAt,
+    failure: mapFailure(task),
     exitCode: task.exitCode,
     reason: task.skipReason?.detail ?? task.failReason,
     nodeName: task.host,

@@ -5,7 +5,7 @@ import {
   fetchWorkflows,
   type WorkflowListing,
 } from '@/services/daemon/workflows';
-import { hasHttpStatus } from '@/services/transport/request-error';
+import { getConnectionProblem, hasHttpStatus } from '@/services/transport/request-error';
 import { getAlertWatermarks } from '@/store/alert-watermarks-store';
 import { flushRecords } from '@/store/persistence/records';
 import { getWorkflowOverview, setWorkflowOverview } from '@/store/workflow-overviews-store';
@@ -87,6 +87,12 @@ function deleteRemovedWorkflows(serverId: string, listings: WorkflowListing[]): 
   );
 }
 
+/** Such an error gives a partial view, because a failed poll would disable the job actions too. */
+function isEndpointUnusable(error: unknown): boolean {
+  const { kind } = getConnectionProblem(error);
+  return hasHttpStatus(error, 404) || kind === 'not_a_daemon' || kind === 'invalid_response';
+}
+
 function markOverviewIncomplete(serverId: string): void {
   const overview = getWorkflowOverview(serverId);
   if (!overview.isIncomplete) setWorkflowOverview(serverId, { ...overview, isIncomplete: true });
@@ -98,8 +104,7 @@ export async function pollWorkflows(pollContext: PollContext): Promise<void> {
   const serverId = context.server.id;
   const [error, listings] = await attemptAsync(() => fetchWorkflows(context.client));
   if (!listings) {
-    // A proxy that hides the endpoint must not disable the server's job actions.
-    if (hasHttpStatus(error, 404)) return markOverviewIncomplete(serverId);
+    if (isEndpointUnusable(error)) return markOverviewIncomplete(serverId);
     throw error;
   }
 

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { useActionDenial } from '@/hooks/use-action-denial';
+import type { StartRunResult } from '@/sync/workflows/start-run';
+import type { Server } from '@/types/server';
+
+const FAILURE_APPEARANCES = {
+  not_started: { tone: 'danger', title: 'Not started' },
+  unconfirmed: { tone: 'warning', title: 'Not confirmed' },
+} as const;
+
+interface StartRunButtonProps {
+  server: Server;
+  label: string;
+  isPending: boolean;
+  failure: Exclude<StartRunResult, { outcome: 'started' }> | null;
+  onPress: () => void;
+}
+
+/** The confirming button of a sheet, with the last failure and the reason if it is disabled. */
+export function StartRunButton({
+  server,
+  label,
+  isPending,
+  failure,
+  onPress,
+}: StartRunButtonProps) {
+  const denial = useActionDenial(server, 'control');
+  return (
+    <View className="gap-2">
+      {failure && <Banner {...FAILURE_APPEARANCES[failure.outcome]} message={failure.message} />}
+      <Button label={label} isLoading={isPending} isDisabled={denial !== null} onPress={onPress} />
+      {denial !== null && (
+        <Text variant="footnote" color="muted" className="text-center">
+          {denial}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { isSelectable, type TaskListRow } from '@/utils/workflows/task-groups';
+import { describeInstances, describeTaskOutcome } from '@/utils/workflows/task-outcome';
+
+import { TaskFacts } from './task-facts';
+import { WORKFLOW_STATE_APPEARANCES } from './workflow-appearances';
+
+interface TaskRowProps {
+  serverId: string;
+  row: TaskListRow;
+  onPress: () => void;
+}
+
+export function TaskRow({ serverId, row, onPress }: TaskRowProps) {
+  const { group, instance, isExpanded } = row;
+  const task = instance ?? group.task;
+  const isMapped = task.state === 'expanded';
+  const { icon, tone } = WORKFLOW_STATE_APPEARANCES[(instance ?? group).state];
+  const rowClass = `mb-2 min-h-14 flex-row items-center gap-3 rounded-xl bg-card px-4 py-3 ${instance ? 'ml-6' : 'ml-0'}`;
+
+  const content = (
+    <>
+      <Icon name={icon} size={22} color={tone} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="bodyStrong">{task.key}</Text>
+        {task.mapItem !== null && (
+          <Text variant="code" numberOfLines={1}>
+            {task.mapItem}
+          </Text>
+        )}
+        <Text variant="detail" color={tone === 'success' ? 'muted' : tone}>
+          {isMapped
+            ? describeInstances(group.instances)
+            : describeTaskOutcome(task, group.definition)}
+        </Text>
+        {!isMapped && <TaskFacts serverId={serverId} task={task} definition={group.definition} />}
+      </View>
+    </>
+  );
+
+  if (!isSelectable(group, task)) {
+    return (
+      <View accessible testID="task-row" className={rowClass}>
+        {content}
+      </View>
+    );
+  }
+  const disclosureIcon = isExpanded ? 'chevron-up' : 'chevron-down';
+  return (
+    <Pressable
+      role="button"
+      testID="task-row"
+      aria-expanded={isMapped ? isExpanded : undefined}
+      onPress={onPress}
+      className={`${rowClass} active:opacity-70`}
+    >
+      {content}
+      <Icon name={isMapped ? disclosureIcon : 'chevron-forward'} size={16} color="muted" />
+    </Pressable>
+  );
+}
