@@ -2,6 +2,7 @@ import { CalendarSettingsRow } from '@/components/calendar/calendar-settings-row
 import { AlertSettingsRows } from '@/components/mute/alert-settings-rows';
 import { ProSection } from '@/components/pro/pro-section';
 import { PushSettingsSection } from '@/components/push/push-settings-section';
+import { SandboxRow } from '@/components/sandbox/sandbox-row';
 import { ServersSection } from '@/components/server-settings/servers-section';
 import { AboutSection } from '@/components/settings/about-section';
 import { StorageBanner } from '@/components/shell/storage-banner';
@@ -23,6 +24,7 @@ export default function SettingsRoute() {
             <AlertSettingsRows />
             <WidgetSettingsRow />
             <CalendarSettingsRow />
+            <SandboxRow />
           </RowGroup>
         </Section>
         <ProSection />
