@@ -3,19 +3,16 @@ import type { ConnectionProblem } from '@/types/connection';
 type ProblemKind = ConnectionProblem['kind'];
 export type CertificateProblem = Extract<ConnectionProblem, { presentedFingerprint: string }>;
 
-const CONNECT_FAILURE_KINDS: ProblemKind[] = [
-  'offline',
-  'dns_failure',
-  'connection_refused',
-  'tls_failure',
-];
+const CONNECT_FAILURE_KINDS: ProblemKind[] = ['offline', 'dns_failure', 'connection_refused'];
+/** iOS can report a TLS failure after the handshake. */
+const TRANSFER_FAILURE_KINDS: ProblemKind[] = ['timeout', 'connection_lost', 'tls_failure'];
 
 export function isCertificateProblem(problem: ConnectionProblem): problem is CertificateProblem {
   return problem.kind === 'certificate_changed' || problem.kind === 'certificate_untrusted';
 }
 
 export function isNetworkFailure({ kind }: ConnectionProblem): boolean {
-  return CONNECT_FAILURE_KINDS.includes(kind) || kind === 'timeout' || kind === 'connection_lost';
+  return CONNECT_FAILURE_KINDS.includes(kind) || TRANSFER_FAILURE_KINDS.includes(kind);
 }
 
 /** True if no byte of the request can have reached the server. */

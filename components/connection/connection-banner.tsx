@@ -11,7 +11,9 @@ import { useClockValue } from '@/hooks/use-now';
 import { useConnection } from '@/store/connections-store';
 import { resetDaemonRoutes } from '@/sync/daemon-clients';
 import { pollServer } from '@/sync/polling/poll-server';
+import type { ConnectionProblem } from '@/types/connection';
 import type { Server } from '@/types/server';
+import { getAddressRoute } from '@/utils/address-slot';
 import { describeProblem, type Diagnosis } from '@/utils/diagnosis';
 import { isDataCurrent, needsRepairing } from '@/utils/health';
 import { getRepairingRoute } from '@/utils/routes';
@@ -22,6 +24,16 @@ const OLD_DATA_DIAGNOSIS: Diagnosis = {
   title: 'Showing saved data',
   nextStep: 'It may be out of date. Nightjar is asking the server for the latest.',
 };
+
+function RepairButton({ server, problem }: { server: Server; problem: ConnectionProblem }) {
+  // Re-pairing starts from the first address, which does not help if only the second has changed.
+  const isSecondaryPin =
+    problem.kind === 'certificate_changed' && problem.pinnedFingerprint !== server.certFingerprint;
+  const route = isSecondaryPin
+    ? getAddressRoute(server.id, 'secondary')
+    : getRepairingRoute(server.id);
+  return <Button label="Re-pair" onPress={() => router.push(route)} />;
+}
 
 function RetryButton({ serverId }: { serverId: string }) {
   const services = useServices();
@@ -58,8 +70,8 @@ export function ConnectionBanner({ server }: { server: Server }) {
           {lastSeenAt !== null && (
             <ToggleableTime prefix="Last updated " color="foreground" timestamp={lastSeenAt} />
           )}
-          {isBlocked ? (
-            <Button label="Re-pair" onPress={() => router.push(getRepairingRoute(server.id))} />
+          {problem && isBlocked ? (
+            <RepairButton server={server} problem={problem} />
           ) : (
             <RetryButton serverId={server.id} />
           )}

@@ -14,13 +14,9 @@ import { ScrollBody } from '@/components/ui/scroll-body';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
 import { loadAddressForm } from '@/sync/pairing/address-forms';
-import {
-  type AddressSlot,
-  getSlotAddress,
-  removeSecondaryAddress,
-  saveServerAddress,
-} from '@/sync/pairing/edit-server';
+import { removeSecondaryAddress, saveServerAddress } from '@/sync/pairing/edit-server';
 import type { Server } from '@/types/server';
+import { type AddressSlot, getSlotAddress } from '@/utils/address-slot';
 import {
   type AddressFormInput,
   addressFormSchema,

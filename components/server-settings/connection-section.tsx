@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { TRANSPORT_APPEARANCES } from '@/components/pairing/transport-appearances';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import type { AddressSlot } from '@/sync/pairing/edit-server';
 import type { Server, ServerAddress } from '@/types/server';
+import { type AddressSlot, getAddressRoute } from '@/utils/address-slot';
 import { getRepairingRoute } from '@/utils/routes';
 
 function getAddressRowProps({ baseUrl, transport, certFingerprint, headersRef }: ServerAddress) {
@@ -15,8 +15,7 @@ function getAddressRowProps({ baseUrl, transport, certFingerprint, headersRef }:
 }
 
 export function ConnectionSection({ server }: { server: Server }) {
-  const openAddress = (slot: AddressSlot) =>
-    router.push(`/servers/${server.id}/address?slot=${slot}`);
+  const openAddress = (slot: AddressSlot) => router.push(getAddressRoute(server.id, slot));
 
   return (
     <Section title="Connection">

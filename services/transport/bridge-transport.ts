@@ -16,13 +16,18 @@ const SWITCHING_PROTOCOLS_STATUS = 101;
 
 interface Call {
   pinnedFingerprint: string | null;
+  hasResponse?: boolean;
   onResponse(status: number, headers: Record<string, string>): void;
   onText(text: string): void;
   onEnd(error: Error | null): void;
 }
 
-function getEndError(event: BridgeEvent, pinnedFingerprint: string | null): RequestError | null {
-  if (event.type === 'failure') return new RequestError({ kind: event.kind });
+function getEndError(event: BridgeEvent, call: Call): RequestError | null {
+  const { pinnedFingerprint, hasResponse } = call;
+  if (event.type === 'failure') {
+    // After a response, no failure may read as "the request was not sent".
+    return new RequestError({ kind: hasResponse ? 'connection_lost' : event.kind });
+  }
   if (event.type !== 'certificate_rejected') return null;
   const presentedFingerprint = event.fingerprint;
   return new RequestError(
@@ -42,12 +47,13 @@ export function createBridgeTransport(connectBridge: NetworkBridge): Transport {
     if (!call) return;
     if (event.type === 'response') {
       const headers = mapKeys(event.headers, (_, name) => name.toLowerCase());
+      call.hasResponse = true;
       call.onResponse(event.status, headers);
     } else if (event.type === 'text') {
       call.onText(event.text);
     } else {
       calls.delete(callId);
-      call.onEnd(getEndError(event, call.pinnedFingerprint));
+      call.onEnd(getEndError(event, call));
     }
   });
 

@@ -2,7 +2,8 @@ import type { AppServices } from '@/services/app-services';
 import { flushRecords } from '@/store/persistence/records';
 import { deleteOrphanedRecords } from '@/store/persistence/server-records';
 import { removeServer, updateServer } from '@/store/servers-store';
-import type { Server, ServerAddress } from '@/types/server';
+import type { Server } from '@/types/server';
+import { type AddressSlot, getSlotAddress } from '@/utils/address-slot';
 import type { AddressFormValues } from '@/utils/pairing-forms';
 
 import { revokePush } from '../push/revoke-push';
@@ -10,12 +11,6 @@ import { changeServerSecrets, readToken } from '../server-secrets';
 import { findServerByAddress, verifyAddressForm } from './address-forms';
 import { testToken } from './connection-test';
 import { PairingError } from './pairing-error';
-
-export type AddressSlot = 'primary' | 'secondary';
-
-export function getSlotAddress(server: Server, slot: AddressSlot): ServerAddress | null {
-  return slot === 'primary' ? server : server.secondaryAddress;
-}
 
 /** Stores an address once the daemon has accepted the server's token there. */
 export async function saveServerAddress(

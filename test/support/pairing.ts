@@ -69,3 +69,11 @@ export async function pairServer(
   await submitManualEntry(page, daemon.url, daemon.token);
   await confirmPairing(page, options);
 }
+
+export function encodePairingFragment(payload: object) {
+  return Buffer.from(JSON.stringify(payload)).toString('base64url');
+}
+
+export function getConnectionBanner(page: Page) {
+  return page.locator('[data-testid="connection-banner"]:visible:not([aria-hidden="true"] *)');
+}
