@@ -1,8 +1,12 @@
 import { ed25519 } from '@noble/curves/ed25519.js';
-import { hex } from '@scure/base';
+import { hkdf } from '@noble/hashes/hkdf.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { base64urlnopad, hex } from '@scure/base';
 import { memoize, once } from 'es-toolkit';
 import { z } from 'zod';
 
+import { CREDENTIAL_BYTE_LENGTH } from '@/protocol/constants';
 import type { AppServices } from '@/services/app-services';
 import type { SecureStore } from '@/services/device/secure-store';
 import type { SealingKey } from '@/utils/crypto/sealing-key';
@@ -18,6 +22,7 @@ const storedIdentitySchema = z.object({
   x25519Seed: seedSchema,
   xwingSeed: seedSchema,
   signingSeed: seedSchema,
+  relaySeed: seedSchema,
 });
 
 type IdentityServices = Pick<AppServices, 'secureStore' | 'random'>;
@@ -30,6 +35,8 @@ export interface DeviceIdentity {
   readonly signingPublicKey: Uint8Array;
   getSealingKey(suite: Suite): SealingKey;
   signMessage(message: Uint8Array): Uint8Array;
+  /** Differs for each relay, so that one relay cannot act as this device at another. */
+  getRelayCredential(relayUrl: string): string;
 }
 
 const identities = new WeakMap<SecureStore, Promise<DeviceIdentity>>();
@@ -42,16 +49,24 @@ async function createStoredIdentity({ secureStore, random }: IdentityServices): 
     x25519Seed: createSeed(),
     xwingSeed: createSeed(),
     signingSeed: createSeed(),
+    relaySeed: createSeed(),
   } satisfies z.input<typeof storedIdentitySchema>);
   await secureStore.setSecret(IDENTITY_KEY_NAME, text);
   return text;
+}
+
+function deriveRelayCredential(relaySeed: Uint8Array, relayUrl: string): string {
+  const info = utf8ToBytes(relayUrl);
+  return base64urlnopad.encode(hkdf(sha256, relaySeed, undefined, info, CREDENTIAL_BYTE_LENGTH));
 }
 
 async function loadIdentity(services: IdentityServices): Promise<DeviceIdentity> {
   const text =
     (await services.secureStore.getSecret(IDENTITY_KEY_NAME)) ??
     (await createStoredIdentity(services));
-  const { deviceId, signingSeed, ...seeds } = storedIdentitySchema.parse(JSON.parse(text));
+  const { deviceId, signingSeed, relaySeed, ...seeds } = storedIdentitySchema.parse(
+    JSON.parse(text),
+  );
   const getSealingKey = memoize((suite: Suite) => createSealingKey(suite, seeds));
   const getSigningPublicKey = once(() => ed25519.getPublicKey(signingSeed));
 
@@ -65,6 +80,7 @@ async function loadIdentity(services: IdentityServices): Promise<DeviceIdentity>
     },
     getSealingKey,
     signMessage: (message) => ed25519.sign(message, signingSeed),
+    getRelayCredential: (relayUrl) => deriveRelayCredential(relaySeed, relayUrl),
   };
 }
 
