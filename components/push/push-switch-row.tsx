@@ -1,5 +1,22 @@
-// TODO(push): implement.
+import { SwitchRow } from '@/components/ui/switch-row';
+import { BACKGROUND_INTERVAL_MINUTES } from '@/constants/limits';
+import { useServices } from '@/contexts/services-context';
+import { useRelayUrl } from '@/hooks/use-push-state';
 
-export function PushSwitchRow(_props: { isOn: boolean; onChange: (isOn: boolean) => void }) {
-  return null;
+const PLATFORM_NOTES = {
+  ios: `Nothing can wake Nightjar while it is closed, so alerts then wait for iOS: ${BACKGROUND_INTERVAL_MINUTES} minutes or more.`,
+  android: 'Nightjar stays running, with a quiet notification, to receive them at once.',
+};
+
+export function PushSwitchRow(props: { isOn: boolean; onChange: (isOn: boolean) => void }) {
+  const { platform } = useServices().keepAlive;
+  const relayNote =
+    useRelayUrl() === null ? 'Needs a relay: set one in Settings.' : 'End-to-end encrypted.';
+  return (
+    <SwitchRow
+      title="Push alerts"
+      subtitle={`${relayNote} ${PLATFORM_NOTES[platform]}`}
+      {...props}
+    />
+  );
 }
