@@ -75,7 +75,8 @@ function recoverRun({ daemon, now, body }: FakeRequest, name: string, sourceKey:
 
   const runKey = `recovery-${planToken}`;
   const isNew = !workflow.runs.some((run) => run.runKey === runKey);
-  if (isNew) beginWorkflowRun(daemon, workflow, { runKey, kind: 'recovery', overrides });
+  const fields = { runKey, kind: 'recovery', sourceRunKey: sourceKey, overrides } as const;
+  if (isNew) beginWorkflowRun(daemon, workflow, fields);
   return { body: { ...plan, dryRun, runKey, created: isNew } };
 }
 

@@ -54,6 +54,7 @@ function serializeTask(task: TaskInstance, run: WorkflowRunRecord, host: string,
     pid: isExecuting ? getProcessId(task) : null,
     proc: isExecuting ? createHexId(host).slice(0, 12) : null,
     resources: null,
+    nextRetryAt: null,
     mapIndex,
     mapItem: mapIndex === null ? undefined : definition.mapItems?.[mapIndex],
     reusedFrom: task.reusedFrom,
@@ -100,6 +101,7 @@ export function serializeWorkflowRun(
   const tasks = resolveTasks(workflow, run);
   return {
     dag: workflow.name,
+    recovery: run.sourceRunKey && { sourceRunKey: run.sourceRunKey },
     ...serializeRunHeader(run, tasks, now),
     ...serializeTasks(tasks, run, host, now),
   };

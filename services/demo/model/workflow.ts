@@ -39,6 +39,8 @@ export interface WorkflowRunRecord {
   runId: string;
   kind: 'scheduled' | 'manual' | 'recovery';
   createdAt: number;
+  /** The failed run that a recovery run continues. */
+  sourceRunKey?: string;
   /** By task key. */
   overrides: Record<string, TaskOverride>;
 }
