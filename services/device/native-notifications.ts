@@ -1,8 +1,12 @@
+import { delay } from 'es-toolkit';
 import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { SECOND_MS } from '@/constants/time';
 import type { AppNotification } from '@/types/notification';
 
+import { listenForAndroidResponses } from './android-notification-responses';
+import { listenForIosResponses } from './ios-notification-responses';
 import { CHANNELS, registerCategories, registerChannels } from './notification-channels';
 import { parsePayload, serializePayload } from './notification-payload';
 import type { NotificationPermission, NotificationService } from './notifications';
@@ -10,7 +14,11 @@ import type { NotificationPermission, NotificationService } from './notification
 /** iOS cuts the delivery time to whole seconds, and throws if the result is not in the future. */
 const MIN_SCHEDULE_DELAY_MS = 2 * SECOND_MS;
 
+/** Android drops updates above five a second, which would leave a summary with an old count. */
+const MIN_UPDATE_INTERVAL_MS = 250;
+
 let isConfigured = false;
+let latestPost = { id: '', postedAt: 0 };
 
 async function ensureConfigured(): Promise<void> {
   if (isConfigured) return;
@@ -18,9 +26,20 @@ async function ensureConfigured(): Promise<void> {
   isConfigured = true;
 }
 
-function toPermission(status: ExpoNotifications.PermissionResponse): NotificationPermission {
-  if (status.granted) return 'granted';
-  return status.canAskAgain ? 'undetermined' : 'denied';
+/** On Android, `granted` covers only the runtime permission. `status` also covers the app's switch. */
+function toPermission(response: ExpoNotifications.PermissionResponse): NotificationPermission {
+  if (response.status === 'granted') return 'granted';
+  return response.canAskAgain && !response.granted ? 'undetermined' : 'denied';
+}
+
+/** Without a handler, the OS drops a notification that arrives while the app is in the foreground. */
+async function getForegroundBehavior({ request }: ExpoNotifications.Notification) {
+  return {
+    shouldShowBanner: request.content.data?.isInterrupting === true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  };
 }
 
 async function postNotification(
@@ -54,8 +73,14 @@ export const nativeNotifications: NotificationService = {
     return toPermission(await ExpoNotifications.requestPermissionsAsync());
   },
 
-  showNotification: (notification) =>
-    postNotification(notification, { channelId: notification.kind }),
+  async showNotification(notification) {
+    const isRapidUpdate =
+      notification.id === latestPost.id &&
+      Date.now() - latestPost.postedAt < MIN_UPDATE_INTERVAL_MS;
+    if (isRapidUpdate) await delay(MIN_UPDATE_INTERVAL_MS);
+    await postNotification(notification, { channelId: notification.kind });
+    latestPost = { id: notification.id, postedAt: Date.now() };
+  },
 
   scheduleNotification: (notification, deliverAt) =>
     postNotification(notification, {
@@ -82,6 +107,9 @@ export const nativeNotifications: NotificationService = {
     return requests.map((request) => request.identifier);
   },
 
-  // TODO(oncall): implement.
-  registerResponseHandler() {},
+  registerResponseHandler(handler) {
+    ExpoNotifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
+    if (Platform.OS === 'ios') listenForIosResponses(handler);
+    else listenForAndroidResponses(handler);
+  },
 };

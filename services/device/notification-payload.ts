@@ -1,7 +1,7 @@
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { AppNotification } from '@/types/notification';
+import type { AppNotification, NotificationAction } from '@/types/notification';
 
 const payloadSchema = z.object({
   pageId: z.string().nullable(),
@@ -13,7 +13,9 @@ const payloadSchema = z.object({
   ]),
 });
 
-export type NotificationPayload = z.infer<typeof payloadSchema>;
+const actionSchema = z.enum(['open', 'acknowledge', 'snooze', 'approve', 'reject']).catch('open');
+
+type NotificationPayload = z.infer<typeof payloadSchema>;
 
 /** iOS stores a notification's data as a property list, which has no null, so it is one string. */
 export function serializePayload({ pageId, category, target }: AppNotification): string {
@@ -24,4 +26,9 @@ export function serializePayload({ pageId, category, target }: AppNotification):
 export function parsePayload(text: unknown): NotificationPayload | null {
   const [, payload] = attempt(() => payloadSchema.parse(JSON.parse(String(text))));
   return payload;
+}
+
+/** A tap on the notification itself has an identifier of the OS's choosing. */
+export function parseAction(actionId: string): NotificationAction {
+  return actionSchema.parse(actionId);
 }

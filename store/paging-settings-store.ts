@@ -1,0 +1,73 @@
+import { isEqual } from 'es-toolkit';
+
+import type { Alert } from '@/types/alert';
+import type { JobPaging, PagingHolds, PagingScope, ServerPaging } from '@/types/paging';
+import { getAlertJobName } from '@/utils/incidents/collect-incidents';
+import { combineHolds, NO_HOLDS } from '@/utils/paging/holds';
+import { DEFAULT_QUIET_HOURS } from '@/utils/paging/quiet-hours';
+
+import { createRecordStore } from './persistence/create-record-store';
+import { createServerCollectionStore } from './persistence/create-server-collection-store';
+import { createServerRecordStore } from './persistence/create-server-store';
+
+const DEFAULT_JOB_PAGING: JobPaging = { ...NO_HOLDS, isCritical: false };
+
+export const usePhonePagingStore = createRecordStore('phone-paging', {
+  quietHours: DEFAULT_QUIET_HOURS,
+  requiresUnlockToApprove: false,
+});
+
+const serverStore = createServerRecordStore<ServerPaging>('server-paging', {
+  ...NO_HOLDS,
+  isSilenceAlertOn: null,
+});
+
+/** Settings by job name. A job with the default settings has no entry. */
+const jobStore = createServerCollectionStore<JobPaging>('job-paging');
+
+export const {
+  useStore: useServerPagingStore,
+  useValue: useServerPaging,
+  getValue: getServerPaging,
+} = serverStore;
+
+export const useJobPagingStore = jobStore.useStore;
+
+/** The default settings if `jobName` is null. */
+export function useJobPaging({ serverId, jobName }: PagingScope): JobPaging {
+  const paging = useJobPagingStore((jobs) =>
+    jobName === null ? undefined : jobs[serverId]?.get(jobName),
+  );
+  return paging ?? DEFAULT_JOB_PAGING;
+}
+
+export function updateServerPaging(serverId: string, changes: Partial<ServerPaging>): void {
+  serverStore.setValue(serverId, { ...getServerPaging(serverId), ...changes });
+}
+
+export function updateJobPaging(
+  serverId: string,
+  jobName: string,
+  changes: Partial<JobPaging>,
+): void {
+  const paging = { ...DEFAULT_JOB_PAGING, ...jobStore.getValue(serverId).get(jobName), ...changes };
+  if (isEqual(paging, DEFAULT_JOB_PAGING)) jobStore.deleteItems(serverId, [jobName]);
+  else jobStore.putItems(serverId, [[jobName, paging]]);
+}
+
+export function updateHolds(scope: PagingScope, changes: Partial<PagingHolds>): void {
+  if (scope.jobName === null) updateServerPaging(scope.serverId, changes);
+  else updateJobPaging(scope.serverId, scope.jobName, changes);
+}
+
+export function getAlertJobPaging(alert: Alert): JobPaging | undefined {
+  const jobName = getAlertJobName(alert);
+  return jobName === null ? undefined : jobStore.getValue(alert.serverId).get(jobName);
+}
+
+/** The mute and the quiet hours that apply to an alert. */
+export function getAlertHolds(alert: Alert): PagingHolds {
+  if (alert.type === 'gate_pending') return NO_HOLDS;
+  const { quietHours } = usePhonePagingStore.getState();
+  return combineHolds(quietHours, getServerPaging(alert.serverId), getAlertJobPaging(alert));
+}

@@ -1,0 +1,65 @@
+import { SECOND_MS } from '@/constants/time';
+import type { Incident, IncidentState } from '@/types/incident';
+import type { PagingHolds } from '@/types/paging';
+
+import { getReleaseTime, isMuted } from './holds';
+
+/** A delivered reminder is left alone for this long, because removing it would cut off its sound. */
+const REMINDER_GRACE_MS = 15 * SECOND_MS;
+
+export interface PagingDecision {
+  incident: Incident;
+  /** The incident's state once the notifications are posted. */
+  nextState: IncidentState | null;
+  /** `page` is `show` with a request for a sound. `schedule` is for `nextState.reminderAt`. */
+  presentation: 'hide' | 'show' | 'page' | 'schedule';
+  /** When the decision changes if nothing but the time does. */
+  expiresAt: number;
+}
+
+interface DecisionContext {
+  now: number;
+  /** True if the OS accepted the reminder for this time, and no longer has it pending. */
+  wasReminderDelivered: (reminderAt: number) => boolean;
+}
+
+/** Decides how one open incident is presented, under the mute and quiet hours that apply to it. */
+export function decidePaging(
+  incident: Incident,
+  holds: PagingHolds,
+  { now, wasReminderDelivered }: DecisionContext,
+): PagingDecision {
+  const { state, latestAlert } = incident;
+  const unchanged = { incident, nextState: state, expiresAt: Infinity };
+  if (!state || state.phase === 'acknowledged') return { ...unchanged, presentation: 'hide' };
+  // Quiet hours hold new pages only. A mute also withdraws a page, and repeats it when it ends.
+  if (state.phase === 'paged' && !isMuted(holds, now)) {
+    return { ...unchanged, presentation: 'show' };
+  }
+
+  const pagedState: IncidentState = { ...state, phase: 'paged', anchorAlertId: latestAlert.id };
+  if (state.phase === 'due' && state.reminderAt !== null && state.reminderAt <= now) {
+    const expiresAt = state.reminderAt + REMINDER_GRACE_MS;
+    if (now < expiresAt) return { ...unchanged, presentation: 'schedule', expiresAt };
+    if (wasReminderDelivered(state.reminderAt) && !isMuted(holds, now)) {
+      return { ...unchanged, nextState: pagedState, presentation: 'show' };
+    }
+  }
+
+  const releaseAt = getReleaseTime(holds, Math.max(now, state.snoozedUntil ?? 0));
+  const isHeld = releaseAt > now;
+  if (state.phase === 'unconfirmed') {
+    return isHeld
+      ? { ...unchanged, presentation: 'hide', expiresAt: releaseAt }
+      : { ...unchanged, presentation: 'show' };
+  }
+  if (!isHeld) return { ...unchanged, nextState: pagedState, presentation: 'page' };
+
+  const reminderAt = releaseAt === Infinity ? null : releaseAt;
+  return {
+    incident,
+    nextState: { ...state, phase: 'due', reminderAt },
+    presentation: reminderAt === null ? 'hide' : 'schedule',
+    expiresAt: releaseAt,
+  };
+}
