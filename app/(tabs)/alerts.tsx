@@ -1,5 +1,24 @@
-// TODO(oncall): implement.
+import { AlertInbox } from '@/components/alerts/alert-inbox';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { getAllAlerts, useUnreadAlertCount } from '@/store/alerts-store';
+import { markAlertsRead } from '@/sync/notifications/incident-actions';
 
 export default function AlertsRoute() {
-  return null;
+  const unreadCount = useUnreadAlertCount();
+  return (
+    <Screen
+      title="Alerts"
+      actions={
+        <IconButton
+          icon="checkmark-done"
+          label="Mark all as read"
+          isDisabled={unreadCount === 0}
+          onPress={() => markAlertsRead(getAllAlerts())}
+        />
+      }
+    >
+      <AlertInbox />
+    </Screen>
+  );
 }

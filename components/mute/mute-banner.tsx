@@ -1,5 +1,86 @@
-// TODO(oncall): implement.
+import { View } from 'react-native';
 
+import { ExpandableRows } from '@/components/incidents/expandable-rows';
+import { Button } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { SECOND_MS } from '@/constants/time';
+import { useNow } from '@/hooks/use-now';
+import {
+  updateHolds,
+  useJobPagingStore,
+  usePhonePagingStore,
+  useServerPagingStore,
+} from '@/store/paging-settings-store';
+import { useServers } from '@/store/servers-store';
+import type { PagingHolds, PagingScope } from '@/types/paging';
+import { describeMute, describeQuietPeriod, NO_HOLDS } from '@/utils/paging/holds';
+
+const CLOCK_RESOLUTION_MS = 10 * SECOND_MS;
+
+interface ScopeHolds {
+  name: string;
+  /** Null for the whole phone. */
+  scope: PagingScope | null;
+  holds: PagingHolds;
+}
+
+function useScopeHolds(): ScopeHolds[] {
+  const quietHours = usePhonePagingStore((state) => state.quietHours);
+  const serverPagings = useServerPagingStore();
+  const jobPagings = useJobPagingStore();
+  const serverHolds = useServers().flatMap(({ id: serverId, name }) => [
+    { name, scope: { serverId, jobName: null }, holds: serverPagings[serverId] ?? NO_HOLDS },
+    ...[...(jobPagings[serverId] ?? [])]
+      .filter(([, paging]) => !paging.isCritical)
+      .map(([jobName, holds]) => ({
+        name: `${jobName} on ${name}`,
+        scope: { serverId, jobName },
+        holds,
+      })),
+  ]);
+  return [{ name: 'This phone', scope: null, holds: { ...NO_HOLDS, quietHours } }, ...serverHolds];
+}
+
+function renderHoldRow({ name, scope, holds }: ScopeHolds, now: number) {
+  const key = JSON.stringify(scope);
+  const mute = describeMute(holds, now);
+  if (scope === null || mute === null) {
+    const quietPeriod = describeQuietPeriod(holds, now);
+    if (quietPeriod === null) return [];
+    return <ListRow key={key} icon="moon" iconColor="link" title={name} subtitle={quietPeriod} />;
+  }
+  const unmuteButton = (
+    <Button
+      label="Unmute"
+      accessibilityLabel={`Unmute ${name}`}
+      variant="link"
+      className="-my-1 -mr-3"
+      onPress={() => updateHolds(scope, { mutedUntil: null })}
+    />
+  );
+  return (
+    <ListRow
+      key={key}
+      icon="notifications-off"
+      iconColor="warning"
+      title={name}
+      subtitle={mute}
+      trailing={unmuteButton}
+    />
+  );
+}
+
+/** Every mute and quiet period that is active now, so that none is forgotten. */
 export function MuteBanner() {
-  return null;
+  const now = useNow(CLOCK_RESOLUTION_MS);
+  const rows = useScopeHolds().flatMap((scopeHolds) => renderHoldRow(scopeHolds, now));
+  if (rows.length === 0) return null;
+  return (
+    <View testID="mute-banner">
+      <Section title="Not alerting you now">
+        <ExpandableRows rows={rows} collapsedCount={2} subject="mutes" />
+      </Section>
+    </View>
+  );
 }

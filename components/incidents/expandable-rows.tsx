@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { RowGroup } from '@/components/ui/list-row';
+
+/** Rows are added a page at a time, because the enclosing screen is not virtualized. */
+const PAGE_SIZE = 20;
+
+interface ExpandableRowsProps {
+  /** Each row needs a key. */
+  rows: ReactNode[];
+  collapsedCount: number;
+  /** Names the rows for screen readers, as in "Show 3 more jobs". */
+  subject: string;
+}
+
+export function ExpandableRows({ rows, collapsedCount, subject }: ExpandableRowsProps) {
+  const [pageCount, setPageCount] = useState(0);
+  const visibleCount = collapsedCount + pageCount * PAGE_SIZE;
+  const hiddenCount = rows.length - visibleCount;
+  const label =
+    hiddenCount > PAGE_SIZE
+      ? `Show ${PAGE_SIZE} of ${hiddenCount} more`
+      : `Show ${hiddenCount} more`;
+
+  return (
+    <RowGroup>
+      {rows.slice(0, visibleCount)}
+      {rows.length > collapsedCount && (
+        <View className="flex-row flex-wrap border-t border-line">
+          {hiddenCount > 0 && (
+            <Button
+              label={label}
+              accessibilityLabel={`${label} ${subject}`}
+              variant="link"
+              className="grow"
+              onPress={() => setPageCount(pageCount + 1)}
+            />
+          )}
+          {pageCount > 0 && (
+            <Button
+              label="Show fewer"
+              accessibilityLabel={`Show fewer ${subject}`}
+              variant="link"
+              className="grow"
+              onPress={() => setPageCount(0)}
+            />
+          )}
+        </View>
+      )}
+    </RowGroup>
+  );
+}
