@@ -4,6 +4,7 @@ import QRCode from 'qrcode';
 
 import { findPort } from './find-port';
 import { type FakeDaemon, startFakeDaemon } from '../fake-daemon';
+import { enablePush } from '../fake-daemon/push';
 import { startSampleFleet } from '../fake-daemon/sample-fleet';
 import { startProxy } from '../proxy/proxy-server';
 
@@ -64,6 +65,7 @@ async function startDevelopment(): Promise<void> {
   const port = await choosePort('daemon');
   const daemon = await startFakeDaemon({ name: 'Sample fleet', port, jobs: [], workflows: [] });
   const stopSampleFleet = startSampleFleet(daemon);
+  if (relay) enablePush(daemon, { alertsUrl: `${relay.url}/v1/alerts` });
   daemon.onEvent(({ type }) => {
     if (type === 'device_paired') void printPairingCode(daemon);
   });

@@ -18,7 +18,7 @@ function createDemoServer(key: keyof typeof DEMO_URLS, name: string, transport: 
     headersRef: null,
     secondaryAddress: null,
     tokenRef: '',
-    pushEnabled: false,
+    pushEnabled: true,
     pollSeconds: DEMO_POLL_SECONDS,
     isDemo: true,
   };

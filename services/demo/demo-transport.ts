@@ -6,12 +6,15 @@ import { READ_ROUTES } from './api/read-routes';
 import {
   createErrorReply,
   type DaemonRequest,
+  defineGetRoute,
   encodeReply,
   findRoute,
   HttpError,
   type Reply,
 } from './api/router';
 import { findDemoDaemon } from './demo-fleet';
+
+const ROUTES = [...READ_ROUTES, defineGetRoute('/push/devices', () => ({ body: { devices: [] } }))];
 
 function parseRequest({ url, method, headers, signal }: TransportRequest): DaemonRequest {
   const { origin, pathname: path, searchParams: query } = new URL(url);
@@ -24,7 +27,7 @@ function parseRequest({ url, method, headers, signal }: TransportRequest): Daemo
 function answerRequest(request: DaemonRequest): Reply {
   try {
     if (request.method !== 'GET') throw new HttpError(403, 'the demo has only the view scope');
-    const { route, parameters } = findRoute(READ_ROUTES, request);
+    const { route, parameters } = findRoute(ROUTES, request);
     return route.handle(request, ...parameters);
   } catch (error) {
     return createErrorReply(error);

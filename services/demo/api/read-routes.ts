@@ -32,5 +32,4 @@ export const READ_ROUTES = [
   ...SCHEDULE_ROUTES,
   defineGetRoute('/whoami', getIdentity),
   defineGetRoute('/version', () => ({ text: DAEMON_VERSION })),
-  defineGetRoute('/push/devices', () => ({ body: { devices: [] } })),
 ];

@@ -34,7 +34,7 @@ describe.each(['2027-01-07T02:41:12Z', '2027-03-28T00:50:00Z', '2027-10-31T00:50
         await pollAllServers(services);
       }
       healths = DEMO_SERVERS.map(getServerHealth);
-      alerts = DEMO_SERVERS.flatMap((server) => [...getAlerts(server.id).values()]);
+      alerts = DEMO_SERVERS.flatMap((server) => getAlerts(server.id));
     });
 
     test('two servers are degraded and one is ok', () => {
@@ -60,5 +60,5 @@ test('the fake daemon’s default scenario is ok and raises no alert', async () 
   await pollAllServers(services);
 
   expect(getServerHealth(server)).toBe('ok');
-  expect([...getAlerts(server.id).values()]).toEqual([]);
+  expect(getAlerts(server.id)).toEqual([]);
 });

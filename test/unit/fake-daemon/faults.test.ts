@@ -43,6 +43,14 @@ test('a stopped daemon restarts on its port with its state', async () => {
   expect(await fetchJobs(client)).toMatchObject([{ status: 'failed' }]);
 });
 
+test('push endpoints answer 404 until push is enabled', async () => {
+  const { client } = await startDaemon();
+
+  await expect(client.sendJson('POST', '/push/devices')).rejects.toMatchObject({
+    problem: { status: 404 },
+  });
+});
+
 test('a revoked token is rejected', async () => {
   const { daemon, client } = await startDaemon();
 
