@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { cssInterop } from 'nativewind';
 import { type ReactNode, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
 
@@ -38,7 +38,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  // BottomSheetTextInput calls a TextInput.State method that react-native-web lacks.
+  const Input = isInSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
   const focusBorderClass = isFocused ? 'border-link' : 'border-control';
   const message = error ?? hint;
 
