@@ -10,7 +10,8 @@ export class SettingsError extends Error {}
 
 function createIntegerSchema(min: number, max = 2 ** 31 - 1) {
   const error = `must be an integer from ${min} to ${max}`;
-  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+  const rangeSchema = z.number(error).min(min, error).max(max, error);
+  return z.string().regex(/^\d+$/, error).transform(Number).pipe(rangeSchema);
 }
 
 /** Items are separated by commas or by PEM armor lines, so that a pasted PEM file is a list too. */
@@ -57,7 +58,7 @@ const environmentSchema = z.object({
   BACKLOG_MAX_COUNT: createIntegerSchema(1, MAX_BACKLOG_COUNT).default(MAX_BACKLOG_COUNT),
   BACKLOG_MAX_AGE_DAYS: createIntegerSchema(1, 60).default(7),
   COMMIT_TIMEOUT_SECONDS: createIntegerSchema(1, 30).default(30),
-  ALERTS_PER_MINUTE: createIntegerSchema(1).default(6000),
+  ALERTS_PER_MINUTE: createIntegerSchema(1).default(30_000),
   DEVICE_REQUESTS_PER_MINUTE: createIntegerSchema(1).default(1200),
   NEW_DEVICES_PER_HOUR: createIntegerSchema(1).default(60),
   APP_BUNDLE_ID: z.string().default('app.nightjar.oncall'),

@@ -5,7 +5,7 @@ import { startListener } from './database/listener';
 import { runMigrations } from './database/migrate';
 import { createPool } from './database/pool';
 import { createSessionRegistry } from './delivery/session-registry';
-import { createServer } from './http/server';
+import { closeServer, createServer } from './http/server';
 import { createAlertIntake } from './intake/alert-intake';
 import { startMaintenance } from './maintenance';
 import { createMetrics } from './metrics';
@@ -35,8 +35,8 @@ export async function startRelay(options: Pick<RelayContext, 'settings' | 'logge
 
   async function close(): Promise<void> {
     sessions.closeSockets();
-    await server.close();
-    await Promise.all([intake.waitUntilEmpty(), sessions.waitForAcks(), maintenance.stop()]);
+    await closeServer(server, intake);
+    await Promise.all([sessions.waitForAcks(), maintenance.stop()]);
     await Promise.all([listener.stop(), context.pool.end(), context.batchPool.end()]);
   }
 

@@ -13,7 +13,7 @@ import { getNextQuotaChangeAt, getQuota } from '../rules/quota';
 const WINDOW_SIZE = 100;
 
 export interface SessionContext extends RelayContext {
-  deleteAcknowledged(acknowledgement: Acknowledgement): Promise<unknown>;
+  deleteAcknowledged(acknowledgement: Acknowledgement): Promise<boolean>;
 }
 
 function toDelivery({ id, handleId, suite, ciphertext, acceptedAt }: StoredAlert): Delivery {
@@ -72,14 +72,16 @@ export class DeviceSession {
     const alertIds = [...new Set(ids)].filter((id) => this.sentAlerts.get(id) === false);
     if (alertIds.length === 0) return false;
     for (const id of alertIds) this.sentAlerts.set(id, true);
-    this.context.deleteAcknowledged({ deviceId: this.deviceId, alertIds }).then(
-      () => {
-        for (const id of alertIds) this.sentAlerts.delete(id);
-        if (this.hasUnsentAlerts || this.isReading) this.refreshBacklog();
-      },
-      () => this.socket.close(CLOSE_CODES.tryAgainLater, 'unavailable'),
-    );
+    void this.deleteAlerts(alertIds);
     return true;
+  }
+
+  private async deleteAlerts(alertIds: string[]): Promise<void> {
+    const isDeleted = await this.context.deleteAcknowledged({ deviceId: this.deviceId, alertIds });
+    if (!isDeleted) return this.socket.close(CLOSE_CODES.tryAgainLater, 'unavailable');
+    for (const id of alertIds) this.sentAlerts.delete(id);
+    // A read in progress may have counted these alerts towards the window.
+    if (this.hasUnsentAlerts || this.isReading) this.refreshBacklog();
   }
 
   private async readUntilCurrent(): Promise<void> {

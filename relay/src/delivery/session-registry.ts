@@ -13,10 +13,9 @@ const REFRESH_CHECK_INTERVAL_MS = 500;
 const LIVENESS_CHECK_INTERVAL_MS = 50_000;
 
 function createAckQueue({ batchPool, settings, logger, metrics }: RelayContext) {
-  return createBatchQueue<Acknowledgement, Acknowledgement>({
+  return createBatchQueue<Acknowledgement>({
     async processBatch(acknowledgements) {
       metrics.acknowledgedAlerts.inc(await deleteAlerts(batchPool, acknowledgements));
-      return acknowledgements;
     },
     onBatchError: (error) => logger.warn({ err: error }, 'Deleting acknowledged alerts failed'),
     maxBatchSize: 1000,

@@ -7,6 +7,7 @@ import {
   requireDeviceId,
 } from './authentication';
 import { createRateLimitCheck } from './rate-limit';
+import { createReplyLimitCheck } from './reply-limit';
 import type { RouteContext } from './route-context';
 import { routeUpgrades } from './upgrades';
 import { MAX_BACKLOG_COUNT, RELAY_PATHS } from '../../../protocol/constants';
@@ -33,6 +34,7 @@ export function registerDeviceRoutes(server: FastifyInstance, context: RouteCont
     max: settings.newDevicesPerHour,
     timeWindow: HOUR_MS,
   });
+  const checkOpenReplies = createReplyLimitCheck();
   const routeOptions = {
     async onRequest(request: FastifyRequest, reply: FastifyReply) {
       reply.header('cache-control', 'no-store');
@@ -53,8 +55,9 @@ export function registerDeviceRoutes(server: FastifyInstance, context: RouteCont
     return updateRegistration(context, { deviceId, credential }, registration);
   });
 
-  server.get(RELAY_PATHS.backlog, routeOptions, async (request): Promise<BacklogReply> => {
+  server.get(RELAY_PATHS.backlog, routeOptions, async (request, reply): Promise<BacklogReply> => {
     const deviceId = await requireDeviceId(context, request);
+    checkOpenReplies(deviceId, reply);
     const now = getTime();
     const query = { deviceId, now, sentIds: [], limit: MAX_BACKLOG_COUNT };
     const backlog = await readBacklog(pool, query);

@@ -1,7 +1,6 @@
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { ZodError } from 'zod';
 
-import { BatchQueueError } from '../batch-queue';
 import type { RelayContext } from '../context';
 
 export class HttpError extends Error {
@@ -17,9 +16,6 @@ export class HttpError extends Error {
 
 function toHttpError(error: FastifyError | ZodError): HttpError | null {
   if (error instanceof HttpError) return error;
-  if (error instanceof BatchQueueError) {
-    return new HttpError(503, 'unavailable', 'The alert was not committed.');
-  }
   if (error instanceof ZodError) {
     const [issue] = error.issues;
     const field = issue?.path.join('.') || 'body';

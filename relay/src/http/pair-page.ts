@@ -7,7 +7,8 @@ import { RELAY_PATHS } from '../../../protocol/constants';
 const STYLE = `
   :root { color-scheme: dark; }
   body { display: grid; place-items: center; min-height: 100dvh; margin: 0; background: #1a1919;
-    color: #fff; font: 0.9375rem/1.5 system-ui, sans-serif; text-align: center; }
+    color: #fff; font: 0.9375rem/1.5 system-ui, sans-serif; text-align: center;
+    text-wrap: balance; }
   main { box-sizing: border-box; width: 100%; max-width: 26rem; padding: 24px; }
   h1 { margin: 0; font-size: 1.5rem; font-weight: 600; line-height: 1.25; }
   p { margin: 12px 0 24px; color: #a3a3a3; }

@@ -12,24 +12,24 @@ const MAX_QUEUE_LENGTH = 10_000;
 export function createAlertIntake(context: RelayContext, onCommit: (commit: DeviceCommit) => void) {
   const { settings, logger, metrics } = context;
   const writer = createBatchWriter(context);
+  const unpublishedCommits: DeviceCommit[] = [];
   // Outlives a failed batch, so that its retry skips the posts that were committed.
-  const outcomes = new WeakMap<PostedAlert, PostOutcome>();
+  const outcomes = new Map<PostedAlert, PostOutcome>();
   const isUndecided = (post: PostedAlert) => !outcomes.has(post);
 
-  function publishCommits(commits: DeviceCommit[]): void {
+  function recordCommits(commits: DeviceCommit[]): void {
     for (const commit of commits) {
       for (const [post, outcome] of commit.outcomes) outcomes.set(post, outcome);
-      onCommit(commit);
+      unpublishedCommits.push(commit);
     }
   }
 
-  const queue = createBatchQueue<PostedAlert, PostOutcome>({
+  const queue = createBatchQueue<PostedAlert>({
     async processBatch(posts) {
       const endTimer = metrics.commitDuration.startTimer();
-      publishCommits(await writer.commitFromCache(posts.filter(isUndecided)));
-      publishCommits(await writer.commitWithLocks(posts.filter(isUndecided)));
+      recordCommits(await writer.commitFromCache(posts.filter(isUndecided)));
+      recordCommits(await writer.commitWithLocks(posts.filter(isUndecided)));
       endTimer();
-      return posts.map((post) => outcomes.get(post) ?? 'unknown-handle');
     },
     onBatchError: (error) => logger.warn({ err: error }, 'Committing alerts failed'),
     maxBatchSize: MAX_BATCH_SIZE,
@@ -37,12 +37,19 @@ export function createAlertIntake(context: RelayContext, onCommit: (commit: Devi
     timeoutMs: settings.commitTimeoutMs,
   });
 
-  return {
-    /** Resolves once the decision, and the ciphertext of an accepted alert, is committed. */
-    submitAlert: (envelope: Envelope) =>
-      queue.enqueueItem({ handleDigest: digestSecret(envelope.device), envelope }),
-    waitUntilEmpty: queue.waitUntilEmpty,
-  };
+  /** Resolves once the decision, and the ciphertext of an accepted alert, is committed. */
+  async function submitAlert(envelope: Envelope): Promise<PostOutcome | 'unavailable'> {
+    const post = { handleDigest: digestSecret(envelope.device), envelope };
+    const isProcessed = await queue.enqueueItem(post);
+    // The first caller to resume delivers the whole batch, before any reply is written.
+    unpublishedCommits.splice(0).forEach(onCommit);
+
+    const outcome = outcomes.get(post);
+    outcomes.delete(post);
+    return outcome ?? (isProcessed ? 'unknown-handle' : 'unavailable');
+  }
+
+  return { submitAlert, waitUntilEmpty: queue.waitUntilEmpty };
 }
 
 export type AlertIntake = ReturnType<typeof createAlertIntake>;

@@ -5,6 +5,9 @@ import type { QuotaSettings } from './quota';
 import type { Delivery } from '../../../protocol/device-api';
 import type { Envelope } from '../../../protocol/envelope';
 
+/** Past this many, only an alert that spends quota opens a window. That bounds a device's state. */
+const MAX_COLLAPSE_WINDOW_COUNT = 1000;
+
 export interface PostedAlert {
   handleDigest: string;
   envelope: Envelope;
@@ -61,8 +64,11 @@ function addToCommit(
   if (admission === null) return 'quota-exhausted';
 
   const { outcome, device, collapseWindow, flapBudget } = admission;
+  const canOpenWindow =
+    device.meteredCount !== commit.device.meteredCount ||
+    baseState.collapseWindows.size + collapseWindows.size < MAX_COLLAPSE_WINDOW_COUNT;
   commit.device = device;
-  if (collapseWindow) collapseWindows.set(collapseId, collapseWindow);
+  if (collapseWindow && canOpenWindow) collapseWindows.set(collapseId, collapseWindow);
   if (flapBudget) flapBudgets.set(budgetKey, flapBudget);
   commit.alerts.push({
     id: String(device.lastAlertId),
