@@ -3,7 +3,7 @@ import { listCiphertexts, postAlert, postAlerts, runTasks } from '../support/rel
 import { HANDLE_ID, registerDevice } from '../support/relay/test-device';
 import { waitUntil } from '../support/wait-until';
 
-const NOW = Date.parse('2027-03-10T12:00:00Z');
+const NOW = Date.parse('2041-03-10T12:00:00Z');
 
 const relay = setUpRelay();
 let device;
@@ -18,7 +18,7 @@ describe('over the socket', () => {
     const socket = await device.connect();
 
     expect(socket.messages).toEqual([
-      { type: 'quota', quota: { month: '2027-03', count: 0, limit: 500, proStatus: 'none' } },
+      { type: 'quota', quota: { month: '2041-03', count: 0, limit: 500, proStatus: 'none' } },
     ]);
   });
 

@@ -23,8 +23,7 @@ export async function startRelayProcess(directory: string, environment: Record<s
   let child: ChildProcess;
   let log = '';
   let port = '0';
-
-  const hasExited = () => child.exitCode !== null || child.signalCode !== null;
+  let isRunning = false;
 
   async function start() {
     const logOffset = log.length;
@@ -34,10 +33,12 @@ export async function startRelayProcess(directory: string, environment: Record<s
       env: { NODE_ENV: 'production', PORT: port, ...environment },
       stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     });
+    isRunning = true;
+    child.on('close', () => (isRunning = false));
     child.stdout.on('data', (chunk) => (log += chunk));
     child.stderr.on('data', (chunk) => (log += chunk));
     await waitUntil(() => {
-      if (hasExited()) throw new Error(`The relay exited at start:\n${log.slice(logOffset)}`);
+      if (!isRunning) throw new Error(`The relay exited at start:\n${log.slice(logOffset)}`);
       return findUrl();
     }, 60_000);
     port = new URL(findUrl()).port;
@@ -45,7 +46,7 @@ export async function startRelayProcess(directory: string, environment: Record<s
 
   /** Returns the exit code, which is null if `signal` killed the process. */
   async function stop(signal: NodeJS.Signals = 'SIGTERM') {
-    if (!hasExited()) {
+    if (isRunning) {
       child.kill(signal);
       await once(child, 'close');
     }

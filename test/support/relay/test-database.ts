@@ -4,6 +4,8 @@ import { Client } from 'pg';
 
 import { TEST_SERVER_URL } from '@/dev/postgres/test-server-url';
 
+import { waitUntil } from '../wait-until';
+
 async function runQuery(connectionString: string, text: string, values?: unknown[]) {
   const client = new Client({ connectionString, connectionTimeoutMillis: 30_000 });
   await client.connect();
@@ -47,5 +49,20 @@ export async function createTestDatabase(serverUrl = TEST_SERVER_URL) {
       );
       await runQuery(serverUrl, `DROP DATABASE IF EXISTS ${name}`);
     },
+  };
+}
+
+/** Locks every device's row, which blocks the relay's commits until `release`. */
+export async function lockDevices(connectionString: string) {
+  const client = new Client({ connectionString });
+  await client.connect();
+  await client.query('BEGIN; SELECT FROM devices FOR UPDATE');
+  const blockedLocksSql =
+    'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))';
+
+  return {
+    waitForBlockedQuery: () =>
+      waitUntil(async () => (await client.query(blockedLocksSql)).rowCount),
+    release: () => client.end(),
   };
 }

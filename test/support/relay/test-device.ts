@@ -27,6 +27,11 @@ export async function openSocket(relay, credential: string, { isAcking = true } 
     closeCode: null,
     sendMessage: (message) => webSocket.send(JSON.stringify(message)),
     waitForAlerts: (count: number) => waitUntil(() => socket.alerts.length >= count),
+    async waitForCiphertext(ciphertext: string) {
+      while (!socket.alerts.findLast((alert) => alert.ciphertext === ciphertext)) {
+        await once(webSocket, 'message');
+      }
+    },
     async waitForClose() {
       await waitUntil(() => socket.closeCode !== null);
       return socket.closeCode;
