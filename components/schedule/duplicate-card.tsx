@@ -7,6 +7,7 @@ import { RelativeTime } from '@/components/ui/relative-time';
 import { Text } from '@/components/ui/text';
 import { useServers } from '@/store/servers-store';
 import type { Server } from '@/types/server';
+import { describeExpression } from '@/utils/cron/describe';
 import { formatExactTime } from '@/utils/format';
 import { getJobRoute } from '@/utils/routes';
 import type { DuplicateGroup } from '@/utils/schedule/duplicates';
@@ -20,7 +21,7 @@ export function DuplicateCard({ server, group }: { server: Server; group: Duplic
   function describeMember({ serverId, job, collisionAt }: (typeof members)[number]): string {
     const lines = [
       serverId !== server.id && `On ${servers.find(({ id }) => id === serverId)?.name}`,
-      `${job.cron} (${job.timezone})`,
+      `${describeExpression(job.resolvedCron)} (${job.timezone})`,
       collisionAt !== nextCollisionAt && `Collides on ${formatExactTime(collisionAt)}`,
     ];
     return lines.filter(Boolean).join('\n');

@@ -1,45 +1,27 @@
 import { clamp, range } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, View } from 'react-native';
-import Svg, { G, Rect, Text as SvgText } from 'react-native-svg';
 
 import { Text } from '@/components/ui/text';
-import { COLORS } from '@/constants/theme';
 import { formatCell, HOURS_PER_DAY } from '@/utils/schedule/week-grid';
 
-const DAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-const ROW_HEIGHT = 18;
-const CELL_GAP = 2;
-const HOURS_PER_LABEL = 3;
-const MIN_OPACITY = 0.16;
-/** The highest opacity at which the white count keeps a contrast of 4.5. */
-const MAX_OPACITIES = { accent: 1, danger: 0.68 };
+import { HeatmapCells, type HeatmapCellsProps, ROW_HEIGHT } from './heatmap-cells';
 
-interface HeatmapGridProps {
-  counts: readonly number[];
-  color: keyof typeof MAX_OPACITIES;
-  selectedCell: number | null;
+const DAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const HOURS_PER_LABEL = 3;
+
+interface HeatmapGridProps extends Omit<HeatmapCellsProps, 'width'> {
   onSelect: (cell: number) => void;
 }
 
-function formatCellCount(count: number): string {
-  if (count < 10_000) return String(count);
-  return count < 1e6 ? `${Math.floor(count / 1000)}k` : `${Math.floor(count / 1e6)}M`;
-}
-
 /** Cells are smaller than a fingertip, so the grid is one control, and its sheet steps between cells. */
-export function HeatmapGrid({ counts, color, selectedCell, onSelect }: HeatmapGridProps) {
+export function HeatmapGrid({ onSelect, ...cellProps }: HeatmapGridProps) {
+  const { counts } = cellProps;
   const [width, setWidth] = useState(0);
   const touchedCellRef = useRef(NaN);
   const columnWidth = width / DAY_LABELS.length;
   const maxCount = Math.max(...counts);
-  const minCount = Math.min(...counts);
   const busiestCell = counts.indexOf(maxCount);
-
-  function getOpacity(count: number): number {
-    const share = Math.sqrt((count - minCount) / (maxCount - minCount || 1));
-    return MIN_OPACITY + share * (MAX_OPACITIES[color] - MIN_OPACITY);
-  }
 
   function recordTouchedCell({ nativeEvent }: GestureResponderEvent): void {
     const day = clamp(Math.floor(nativeEvent.locationX / columnWidth), 0, DAY_LABELS.length - 1);
@@ -92,40 +74,7 @@ export function HeatmapGrid({ counts, color, selectedCell, onSelect }: HeatmapGr
           style={{ height: HOURS_PER_DAY * ROW_HEIGHT }}
         >
           <View aria-hidden className="pointer-events-none">
-            {width > 0 && (
-              <Svg width={width} height={HOURS_PER_DAY * ROW_HEIGHT}>
-                {counts.map((count, cell) => {
-                  const x = Math.floor(cell / HOURS_PER_DAY) * columnWidth;
-                  const y = (cell % HOURS_PER_DAY) * ROW_HEIGHT;
-                  return (
-                    <G key={cell}>
-                      <Rect
-                        x={x + CELL_GAP / 2}
-                        y={y + CELL_GAP / 2}
-                        width={columnWidth - CELL_GAP}
-                        height={ROW_HEIGHT - CELL_GAP}
-                        rx={3}
-                        fill={count > 0 ? COLORS[color] : COLORS.screen}
-                        fillOpacity={count > 0 ? getOpacity(count) : 1}
-                        stroke={cell === selectedCell ? COLORS.foreground : 'none'}
-                      />
-                      {count > 0 && (
-                        <SvgText
-                          x={x + columnWidth / 2}
-                          y={y + ROW_HEIGHT * 0.7}
-                          fill={COLORS.foreground}
-                          fontFamily="PlusJakartaSans_400Regular"
-                          fontSize={10}
-                          textAnchor="middle"
-                        >
-                          {formatCellCount(count)}
-                        </SvgText>
-                      )}
-                    </G>
-                  );
-                })}
-              </Svg>
-            )}
+            {width > 0 && <HeatmapCells {...cellProps} width={width} />}
           </View>
         </Pressable>
       </View>

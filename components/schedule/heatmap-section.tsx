@@ -11,11 +11,8 @@ import { useClustersStore } from '@/store/clusters-store';
 import type { Server } from '@/types/server';
 import { getPhoneZone } from '@/utils/cron/wall-time';
 import { formatCount } from '@/utils/format';
-import {
-  buildScheduledHeatmap,
-  findQuietestSlot,
-  type ScheduledHeatmap,
-} from '@/utils/schedule/heatmap';
+import { buildScheduledHeatmap, type ScheduledHeatmap } from '@/utils/schedule/heatmap';
+import { findQuietestSlot } from '@/utils/schedule/quietest-slot';
 import { getSandboxRoute } from '@/utils/schedule/sandbox-route';
 import { formatCell } from '@/utils/schedule/week-grid';
 

@@ -2,18 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { FormField } from '@/components/pairing/form-field';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
-import { TextField } from '@/components/ui/text-field';
 import { SECOND_MS } from '@/constants/time';
 import { maxRuntimesStore } from '@/store/sla-store';
 import type { Job } from '@/types/job';
 import type { Server } from '@/types/server';
 import { formatDuration } from '@/utils/format';
 import { maxRuntimeFormSchema, RUNTIME_UNITS } from '@/utils/schedule/form-schemas';
-import { getLongestSuccessMs } from '@/utils/sla/job-watch';
+import { getLongestRunMs } from '@/utils/sla/longest-run';
 
 const DEFAULT_UNIT_SECONDS = 60;
 
@@ -35,27 +35,20 @@ function MaxRuntimeForm({ job, savedSeconds, onSave }: MaxRuntimeFormProps) {
     defaultValues: getDefaultValues(savedSeconds),
   });
   const submitForm = handleSubmit(({ seconds }) => onSave(seconds));
-  const longestMs = getLongestSuccessMs(job);
+  const longestMs = getLongestRunMs(job, 'succeeded');
   const historyHint =
     longestMs > 0 ? ` Its longest recent success took ${formatDuration(longestMs)}.` : '';
 
   return (
     <>
-      <Controller
+      <FormField
         control={control}
         name="amount"
-        render={({ field, fieldState }) => (
-          <TextField
-            isInSheet
-            label="Alert me when a run takes more than"
-            hint={`The run is not stopped.${historyHint}`}
-            keyboardType="decimal-pad"
-            value={field.value}
-            error={fieldState.error?.message}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => void submitForm()}
-          />
-        )}
+        isInSheet
+        label="Alert me when a run takes more than"
+        hint={`The run is not stopped.${historyHint}`}
+        keyboardType="decimal-pad"
+        onSubmitEditing={() => void submitForm()}
       />
       <Controller
         control={control}

@@ -10,7 +10,7 @@ import { findPreviousFire } from '../cron/fires';
 import { formatWallDate, toWallTime } from '../cron/wall-time';
 import { formatCount } from '../format';
 import { groupBySchedule, listActiveFires, type ScheduleGroup } from '../schedule/prediction';
-import { getLongestSuccessMs } from '../sla/job-watch';
+import { getLongestRunMs } from '../sla/longest-run';
 
 export const CALENDAR_WINDOW_MS = 30 * DAY_MS;
 export const MAX_CALENDAR_EVENTS = 5000;
@@ -49,7 +49,7 @@ function listGroupEvents(groups: ScheduleGroup[], now: number): GroupEvents[] {
 }
 
 function getEventLength(job: Job): number {
-  const stepCount = Math.ceil(getLongestSuccessMs(job) / EVENT_LENGTH_STEP_MS);
+  const stepCount = Math.ceil(getLongestRunMs(job, 'succeeded') / EVENT_LENGTH_STEP_MS);
   return clamp(stepCount * EVENT_LENGTH_STEP_MS, EVENT_LENGTH_STEP_MS, MAX_EVENT_LENGTH_MS);
 }
 

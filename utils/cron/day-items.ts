@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { FIELDS, FieldSyntaxError } from './fields';
 import { expandItem, parseValue } from './plain-items';
 import type { CalendarDay, DayPredicate } from './types';
@@ -70,7 +72,10 @@ function parseDayOfWeekItem(item: string): DayPredicate {
 function parseDayField(text: string, parseItem: (item: string) => DayPredicate): DayPredicate {
   if (text === '*' || text === '?') return () => true;
   const predicates = text.split(',').map(parseItem);
-  return (day) => predicates.some((predicate) => predicate(day));
+  // A search can test 26,000 dates against a long list, but only 826 kinds of day exist.
+  return memoize((day: CalendarDay) => predicates.some((predicate) => predicate(day)), {
+    getCacheKey: (day) => (day.monthLength * 32 + day.dayOfMonth) * 7 + day.weekday,
+  });
 }
 
 export function parseDayOfMonth(text: string): DayPredicate {

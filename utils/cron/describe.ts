@@ -1,6 +1,7 @@
 import cronstrue from 'cronstrue';
 
 import { describeDays, formatRanges, joinWords } from './describe-days';
+import { readCron } from './read-cron';
 import type { CronSchedule } from './types';
 import { formatWallDate } from './wall-time';
 
@@ -41,4 +42,10 @@ export function describeSchedule(schedule: CronSchedule): string {
     fields.year !== '*' && `in ${joinWords(formatRanges(years, ' through '))}`,
   ];
   return phrases.filter(Boolean).join(', ');
+}
+
+/** Returns the reading of `expression`, or the expression itself if it cannot be parsed. */
+export function describeExpression(expression: string): string {
+  const result = readCron(expression);
+  return result.ok ? describeSchedule(result.schedule) : expression;
 }

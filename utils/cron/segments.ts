@@ -1,6 +1,8 @@
+import QuickLRU from 'quick-lru';
+
 import { DAY_MS } from '@/constants/time';
 
-import { countTimesBefore, getTimeOfDay } from './times-of-day';
+import { countTimesBefore, countValuesBelow, getTimeOfDay } from './times-of-day';
 import type { CronSchedule } from './types';
 import { getZoneOffset, listZoneTransitions } from './zone-offsets';
 
@@ -13,6 +15,15 @@ export interface FireSegment {
   endIndex: number;
 }
 
+/** The times of day in `[start, end)` resolve with `offset`. All are milliseconds. */
+interface DayPart {
+  offset: number;
+  start: number;
+  end: number;
+}
+
+const dayPartsByZone = new QuickLRU<string, QuickLRU<number, DayPart[]>>({ maxSize: 64 });
+
 /** Yields the wall-time midnight of each matching day in `[from, until]`. */
 export function* iterateMatchingDays(
   schedule: CronSchedule,
@@ -20,8 +31,8 @@ export function* iterateMatchingDays(
   until: number,
 ): Generator<number> {
   const firstYear = new Date(from).getUTCFullYear();
-  for (const year of schedule.years) {
-    if (!(year >= firstYear)) continue;
+  if (Number.isNaN(firstYear)) return;
+  for (const year of schedule.years.slice(countValuesBelow(schedule.years, firstYear))) {
     for (const month of schedule.months) {
       const monthStart = Date.UTC(year, month - 1);
       const monthLength = (Date.UTC(year, month) - monthStart) / DAY_MS;
@@ -41,7 +52,7 @@ export function* iterateMatchingDays(
  * Splits a local day where its offset changes. Skipped and repeated wall times keep the earlier
  * offset, so the former fire shifted by the jump, and the latter on their first pass only.
  */
-function splitDay(zone: string, dayStart: number) {
+function splitDay(zone: string, dayStart: number): DayPart[] {
   const [transition] = listZoneTransitions(zone, dayStart - DAY_MS, dayStart + 2 * DAY_MS);
   if (!transition) return [{ offset: getZoneOffset(zone, dayStart), start: 0, end: DAY_MS }];
   const { time, offsetBefore, offsetAfter } = transition;
@@ -59,9 +70,17 @@ export function* iterateSegments(
   after: number,
   until: number,
 ): Generator<FireSegment> {
+  const partsByDay = dayPartsByZone.get(zone) ?? new QuickLRU({ maxSize: 64 });
+  dayPartsByZone.set(zone, partsByDay);
   let previousFire = Math.floor(after);
+
   for (const dayStart of iterateMatchingDays(schedule, after - 2 * DAY_MS, until + DAY_MS)) {
-    for (const { offset, start, end } of splitDay(zone, dayStart)) {
+    let parts = partsByDay.get(dayStart / DAY_MS);
+    if (!parts) {
+      parts = splitDay(zone, dayStart);
+      partsByDay.set(dayStart / DAY_MS, parts);
+    }
+    for (const { offset, start, end } of parts) {
       const midnight = dayStart - offset;
       // This bound also drops the wall times that a shifted fire has overtaken.
       const startIndex = countTimesBefore(schedule, Math.max(start, previousFire + 1 - midnight));

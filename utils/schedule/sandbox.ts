@@ -23,6 +23,7 @@ import type { CronError } from '../cron/types';
 const FIRE_COUNT = 10;
 const EXAMPLE_JOB_NAME = 'example';
 
+const WRAPPER_PATTERN = /^(?:schedule:\s*)?["'`“‘]?|["'`”’]$/g;
 const VALUE_NAMES = [WEEKDAY_NAMES, FIELDS.dayOfWeek.aliases, FIELDS.month.aliases].flat();
 const VALUE_NAME_PATTERN = new RegExp(VALUE_NAMES.join('|'), 'gi');
 
@@ -42,17 +43,22 @@ function isFieldLike(column: string): boolean {
   );
 }
 
-/** Separates a crontab line's schedule from its user name and command. */
-function splitCrontabLine(text: string): { columns: string[]; notes: SandboxNote[] } {
-  const words = splitFields(text);
-  const isNickname = words[0]?.startsWith('@') && words.length > 1;
-  const commandIndex = isNickname ? 1 : words.findIndex((word) => !isFieldLike(word));
-  const columns = words.slice(0, commandIndex);
-  const isCrontabLine = isNickname
-    ? readCron(columns.join(' ')).ok
-    : commandIndex >= MIN_FIELD_COUNT && commandIndex <= MAX_FIELD_COUNT;
-  if (!isCrontabLine) return { columns: isNickname ? columns : words, notes: [] };
+/** Returns the number of words before a crontab line's command, or null if there is no command. */
+function countScheduleWords(words: string[]): number | null {
+  if (words[0]?.startsWith('@')) return words.length > 1 ? 1 : null;
+  const commandIndex = words.findIndex((word) => !isFieldLike(word));
+  if (commandIndex < MIN_FIELD_COUNT) return null;
+  const isValidCount = (count: number) => readCron(words.slice(0, count).join(' ')).ok;
+  return [MAX_FIELD_COUNT, MAX_FIELD_COUNT - 1].find(isValidCount) ?? MIN_FIELD_COUNT;
+}
 
+/** Extracts the schedule from a bare expression, a quoted one, or a crontab or YAML line. */
+function extractSchedule(text: string): { columns: string[]; notes: SandboxNote[] } {
+  const words = splitFields(text.trim().replace(WRAPPER_PATTERN, ''));
+  const scheduleWordCount = countScheduleWords(words);
+  if (scheduleWordCount === null) return { columns: words, notes: [] };
+
+  const columns = words.slice(0, scheduleWordCount);
   const title = 'This is a whole crontab line';
   const message = 'Only its schedule is read. The command is ignored.';
   return { columns, notes: [{ tone: 'info', title, message, suggestion: columns.join(' ') }] };
@@ -88,7 +94,7 @@ export function analyzeExpression(
   text: string,
   { zone, now, jobName = '' }: { zone: string; now: number; jobName?: string },
 ): SandboxAnalysis {
-  const { columns, notes } = splitCrontabLine(text.slice(0, 2 * MAX_EXPRESSION_LENGTH));
+  const { columns, notes } = extractSchedule(text.slice(0, 2 * MAX_EXPRESSION_LENGTH));
   const resolved = resolveColumns(columns, jobName || EXAMPLE_JOB_NAME);
   const result = readCron(resolved.expression);
   const errors = [...resolved.errors, ...(result.ok || columns.length === 0 ? [] : result.errors)];

@@ -43,6 +43,10 @@ export function getHourIndex({ wallStart }: WeekGrid, cell: number): number {
   return wrapCell(cell - EPOCH_CELL - wallStart / HOUR_MS);
 }
 
+export function orderByCell(grid: WeekGrid, hourCounts: number[]): number[] {
+  return range(HOURS_PER_WEEK).map((cell) => hourCounts[getHourIndex(grid, cell)] ?? 0);
+}
+
 export function getCellRange(grid: WeekGrid, cell: number) {
   const index = getHourIndex(grid, cell);
   const [start = 0, end = 0] = grid.boundaries.slice(index, index + 2);

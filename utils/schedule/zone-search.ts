@@ -23,7 +23,9 @@ const getSearchIndex = once(() => {
       description: `${alternativeName}, ${place.countryName}`,
       keywords: [alternativeName, place.abbreviation, place.countryName, ...place.mainCities],
     },
-    ...group.map((alias) => ({ name: alias, description: alternativeName, keywords: [] })),
+    ...group
+      .filter((alias) => alias.includes('/'))
+      .map((alias) => ({ name: alias, description: alternativeName, keywords: [] })),
   ]);
   const utcEntry = { name: 'UTC', description: 'Coordinated Universal Time', keywords: ['GMT'] };
   const mainZonesFirst = sortBy([utcEntry, ...entries], [(entry) => entry.keywords.length === 0]);

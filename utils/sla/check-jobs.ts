@@ -44,12 +44,7 @@ export function hasPollingGap({ now, previousPollAt, wasUnreachable }: SlaInput)
 }
 
 /** The daemon reports no uptime, so its oldest listed run is the only bound on a restart. */
-function findHistoryStart(input: SlaInput): number {
-  const { jobs, previousJobs, now, previousPollAt } = input;
-  const mayHaveRestarted =
-    hasPollingGap(input) ||
-    jobs.some((job) => hasLostHistory(job, previousJobs.get(job.name) ?? job));
-  if (!mayHaveRestarted) return 0;
+function findHistoryStart({ jobs, now, previousPollAt }: SlaInput): number {
   const oldestRunTime = jobs.reduce((time, job) => Math.min(time, getLastRunTime(job) || now), now);
   return oldestRunTime <= (previousPollAt ?? 0) ? 0 : oldestRunTime;
 }
@@ -85,11 +80,15 @@ function checkJob(job: Job, input: SlaInput, server: ServerObservation, result: 
 
 /** Applies the late, stale and long rules to each check that has no threshold on the daemon. */
 export function checkJobs(input: SlaInput): SlaResult {
+  const hasRestarted = input.jobs.some((job) =>
+    hasLostHistory(job, input.previousJobs.get(job.name) ?? job),
+  );
   const server: ServerObservation = {
     now: input.now,
     cluster: input.cluster,
     isFirstPoll: input.previousPollAt === null,
-    historyStart: findHistoryStart(input),
+    hasRestarted,
+    historyStart: hasRestarted || hasPollingGap(input) ? findHistoryStart(input) : 0,
   };
   const result: SlaResult = {
     jobs: [],

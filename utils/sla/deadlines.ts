@@ -3,7 +3,8 @@ import type { Job, SlaCheck } from '@/types/job';
 
 import { getLatestVerdict } from '../job-status';
 import { isFailedState } from '../run-state';
-import { getLongestSuccessMs, type JobWatch } from './job-watch';
+import type { JobWatch } from './job-watch';
+import { getLongestRunMs } from './longest-run';
 
 export const START_GRACE_MS = MINUTE_MS;
 
@@ -14,11 +15,12 @@ const HUNG_RUNTIME_FACTOR = 1.5;
 export type Deadlines = Record<SlaCheck, number>;
 
 function getStaleDeadline(job: Job, watch: JobWatch, secondFire: number): number {
-  if (watch.runningSince === undefined) {
-    // A failing job has paged already. If it also stops starting, it becomes late.
-    return isFailedState(getLatestVerdict(job)) ? Infinity : secondFire + START_GRACE_MS;
-  }
-  const usualRuntimeMs = getLongestSuccessMs(job) || (watch.earlierRuntimeMs ?? 0);
+  // A failing job has paged already, so only a run that outlasts its failures makes it stale.
+  const isFailing = isFailedState(getLatestVerdict(job));
+  if (watch.runningSince === undefined) return isFailing ? Infinity : secondFire + START_GRACE_MS;
+
+  const recentRuntimeMs = isFailing ? getLongestRunMs(job) : getLongestRunMs(job, 'succeeded');
+  const usualRuntimeMs = recentRuntimeMs || (watch.earlierRuntimeMs ?? 0);
   const hungAt = watch.runningSince + usualRuntimeMs * HUNG_RUNTIME_FACTOR;
   return Math.max(secondFire, hungAt) + START_GRACE_MS;
 }

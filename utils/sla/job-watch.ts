@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit';
 import type { Cluster } from '@/types/cluster';
 import type { Job } from '@/types/job';
 
+import { getLongestRunMs } from './longest-run';
 import { NEXT_RUN_TOLERANCE_MS } from '../schedule/prediction';
 
 /** What the SLA checks remember about a job, beyond its previous poll. Times are the daemon's. */
@@ -23,6 +24,8 @@ export interface ServerObservation {
   now: number;
   cluster: Cluster | null;
   isFirstPoll: boolean;
+  /** True if a job lost its history since the previous poll. */
+  hasRestarted: boolean;
   /** Runs before this time may be missing after a restart. Zero if the history is continuous. */
   historyStart: number;
 }
@@ -52,11 +55,6 @@ export function hasScheduleChanged({ job, previousJob }: JobObservation): boolea
   return job.resolvedCron !== previousJob.resolvedCron || job.timezone !== previousJob.timezone;
 }
 
-export function getLongestSuccessMs({ lastRun, recentRuns }: Job): number {
-  const runs = lastRun ? [...recentRuns, lastRun] : recentRuns;
-  return Math.max(0, ...runs.map((run) => (run.state === 'succeeded' ? (run.durationMs ?? 0) : 0)));
-}
-
 /** A peer's runs arrive by gossip, so they are only as recent as its last heartbeat. */
 export function getObservationTime(job: Job, { now, cluster }: ServerObservation): number | null {
   if (job.isUnreadable) return null;
@@ -70,7 +68,7 @@ export function getObservationTime(job: Job, { now, cluster }: ServerObservation
 function getWatchStart(
   observation: JobObservation,
   watch: JobWatch | undefined,
-  { now, cluster, isFirstPoll, historyStart }: ServerObservation,
+  { now, cluster, isFirstPoll, hasRestarted, historyStart }: ServerObservation,
 ): number | null {
   const { job, previousJob, observedAt } = observation;
   if (observedAt === null || isSuspended(job)) return null;
@@ -83,7 +81,8 @@ function getWatchStart(
     hasLostHistory(job, previousJob) ||
     job.ownerPeerName !== previousJob.ownerPeerName;
   if (isReset || watch.watchedSince === null) return now;
-  return job.lastRun ? watch.watchedSince : Math.max(watch.watchedSince, historyStart);
+  const isContinuous = job.lastRun || (job.isRunning && previousJob.isRunning && !hasRestarted);
+  return isContinuous ? watch.watchedSince : Math.max(watch.watchedSince, historyStart);
 }
 
 /** Returns `watch` itself if nothing in it changes. */
@@ -97,11 +96,12 @@ export function updateWatch(
   const isSameRun =
     job.isRunning &&
     getLastRunTime(job) === getLastRunTime(previousJob) &&
-    (watch?.runningSince ?? 0) > server.historyStart;
+    watch?.runningSince !== undefined &&
+    !server.hasRestarted;
   const firstSeenAt = isSameRun ? watch?.runningSince : server.now;
   const runningSince = job.isRunning ? (job.currentRun?.startedAt ?? firstSeenAt) : undefined;
   const earlierRuntimeMs = hasLostHistory(job, previousJob)
-    ? getLongestSuccessMs(previousJob)
+    ? getLongestRunMs(previousJob, 'succeeded')
     : watch?.earlierRuntimeMs;
 
   if (watch?.watchedSince === watchedSince && watch.runningSince === runningSince) return watch;

@@ -5,7 +5,9 @@ import type { Job } from '@/types/job';
 import type { Run } from '@/types/run';
 import type { LaunchRecords, ManualStart, Trigger, TriggerKind } from '@/types/trigger';
 
+import { describeExpression } from '../cron/describe';
 import { formatDuration, formatExactTime } from '../format';
+import { isSameRun } from '../run-identity';
 import { isFailedState } from '../run-state';
 import { START_GRACE_MS } from '../sla/deadlines';
 
@@ -14,6 +16,8 @@ const REPORTED_KINDS: readonly TriggerKind[] = ['schedule', 'manual', 'retry', '
 const CLOCK_TOLERANCE_MS = 2 * SECOND_MS;
 /** The longest time from a request or a launch record to the start of its process. */
 const MAX_LAUNCH_DELAY_MS = 15 * SECOND_MS;
+/** An unloaded daemon starts a scheduled run within this time. */
+const PROMPT_START_LAG_MS = SECOND_MS / 2;
 /** A start this soon after a fire needs no other evidence. */
 const USUAL_START_LAG_MS = 5 * SECOND_MS;
 
@@ -62,22 +66,19 @@ function isStartedByPhone(evidence: StartEvidence): boolean {
   const { job, run, manualStarts, startedAt, otherStarts, findFire } = evidence;
   if (run.peerName !== null || run.state === 'skipped') return false;
 
-  return manualStarts.some((manualStart) => {
-    if (!('jobName' in manualStart) || manualStart.jobName !== job.name) return false;
-    const { requestedAt } = manualStart;
-    const starts = [startedAt, ...otherStarts].filter(
+  const unclaimedStarts = new Set([startedAt, ...otherStarts].sort((a, b) => a - b));
+  const getCappedLag = (start: number) =>
+    Math.min(PROMPT_START_LAG_MS, start - (findFire(start) ?? 0));
+  for (const { requestedAt, ...target } of manualStarts) {
+    if (!('jobName' in target) || target.jobName !== job.name) continue;
+    const starts = [...unclaimedStarts].filter(
       (start) =>
         start >= requestedAt - CLOCK_TOLERANCE_MS && start <= requestedAt + MAX_LAUNCH_DELAY_MS,
     );
-    // Among several, it is the earliest start that the schedule does not explain.
-    const getLag = (start: number) => Math.min(SECOND_MS / 2, start - (findFire(start) ?? 0));
-    return (
-      maxBy(
-        starts.sort((a, b) => a - b),
-        getLag,
-      ) === startedAt
-    );
-  });
+    // Each request claims the earliest start that the schedule does not explain.
+    unclaimedStarts.delete(maxBy(starts, getCappedLag) ?? NaN);
+  }
+  return !unclaimedStarts.has(startedAt);
 }
 
 function inferFromRecords(evidence: StartEvidence): Trigger | null {
@@ -94,7 +95,7 @@ function inferFromRecords(evidence: StartEvidence): Trigger | null {
   if (records?.startupTimes.some(isLaunchedAt)) {
     return createInference('startup', 'The scheduler started up, and this job runs at @reboot.');
   }
-  const isOnSchedule = startedAt - (findFire(startedAt) ?? 0) < SECOND_MS;
+  const isOnSchedule = startedAt - (findFire(startedAt) ?? 0) < PROMPT_START_LAG_MS;
   const isCatchingUp = records?.catchUps.some(({ openedAt, closedAt }) =>
     closedAt === null ? isLaunchedAt(openedAt) : startedAt >= openedAt && startedAt <= closedAt,
   );
@@ -104,13 +105,13 @@ function inferFromRecords(evidence: StartEvidence): Trigger | null {
 }
 
 function inferFromSchedule(evidence: StartEvidence): Trigger | null {
-  const { job, run, startedAt, previousRun, findFire } = evidence;
+  const { run, startedAt, previousRun, findFire } = evidence;
   const fire = findFire(startedAt) ?? null;
   if (fire === null || !isFirstStartAfter(fire, evidence, START_GRACE_MS)) return null;
 
-  const due = `${job.cron} was due on ${formatExactTime(fire)}`;
-  if (run.state === 'skipped') return createInference('schedule', `${due}, but it was skipped.`);
-  const source = `${due}, and it started ${formatDuration(startedAt - fire)} later.`;
+  const due = `It was due on ${formatExactTime(fire)}`;
+  if (run.state === 'skipped') return createInference('schedule', `${due}, but was skipped.`);
+  const source = `${due}, and started ${formatDuration(startedAt - fire)} later.`;
   const wasIdleAtFire = (previousRun?.endedAt ?? Infinity) < fire;
   return startedAt - fire <= USUAL_START_LAG_MS || wasIdleAtFire
     ? createInference('schedule', source)
@@ -150,7 +151,7 @@ function collectStartEvidence(evidence: TriggerEvidence): StartEvidence | null {
   const startedAt = getRunStart(run);
   if (startedAt === null) return null;
   const otherRuns = (runs ?? []).filter(
-    (other) => other.peerName === run.peerName && other.endedAt !== run.endedAt,
+    (other) => other.peerName === run.peerName && !isSameRun(other, run),
   );
   return {
     ...evidence,
@@ -171,7 +172,7 @@ export function explainJobRun(evidence: TriggerEvidence): Trigger {
     const lines = [
       kind === 'unknown' && `The server calls it “${reportedTrigger.kind}”.`,
       isFromPhone && (kind === 'manual' || kind === 'api') && PHONE_SOURCE,
-      reportedTrigger.detail,
+      kind === 'schedule' ? describeExpression(reportedTrigger.detail) : reportedTrigger.detail,
     ];
     const source = lines.filter(Boolean).join('\n') || 'The server names no source.';
     return { kind, isReported: true, source };

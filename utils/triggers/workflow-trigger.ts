@@ -1,6 +1,7 @@
 import type { ManualStart, Trigger } from '@/types/trigger';
 
 import { PHONE_SOURCE } from './job-trigger';
+import { describeExpression } from '../cron/describe';
 
 export interface WorkflowRunOrigin {
   workflowName: string;
@@ -13,7 +14,7 @@ export interface WorkflowRunOrigin {
 function describeKind({ kind, cron }: WorkflowRunOrigin): Omit<Trigger, 'isReported'> {
   switch (kind) {
     case 'scheduled':
-      return { kind: 'schedule', source: `${cron || 'Its schedule'} was due.` };
+      return { kind: 'schedule', source: cron ? describeExpression(cron) : 'It was due.' };
     case 'manual':
       return { kind: 'manual_or_api', source: 'Someone asked for it, but not from this phone.' };
     case 'catchup':
