@@ -1,0 +1,81 @@
+import { memo } from 'react';
+import { type DataSet, LineChart } from 'react-native-gifted-charts';
+
+import { COLORS } from '@/constants/theme';
+import type { Chart } from '@/types/chart';
+import { splitLine } from '@/utils/charts/points';
+
+import { AXIS_HEIGHT, getPlotX, getPlotY, PLOT_INSET } from './plot-geometry';
+import { PointMarker } from './point-marker';
+
+/** gifted-charts draws its lines this far above its own axis. */
+const LIBRARY_LINE_OFFSET = 1;
+
+interface PlotLinesProps {
+  chart: Chart;
+  axisMaximum: number;
+  width: number;
+}
+
+/** The first line is last in the result, so that it is drawn on top. */
+function listSegments({ chart, width }: PlotLinesProps) {
+  return chart.lines
+    .flatMap(({ color }, lineIndex) =>
+      splitLine(chart.points, lineIndex).map((segment) => ({
+        color,
+        points: segment.map((point) => ({ ...point, x: getPlotX(chart.points, point.at, width) })),
+      })),
+    )
+    .reverse();
+}
+
+/** Each stretch between gaps is its own data set, because the library fills in missing values. */
+export const PlotLines = memo(function PlotLines(props: PlotLinesProps) {
+  const { chart, axisMaximum, width } = props;
+  const segments = listSegments(props);
+  const dataSets = segments
+    .filter(({ points }) => points.length > 1)
+    .map(({ color, points }): DataSet => ({ color: COLORS[color], data: points }));
+  const markedSegments = segments.filter(
+    ({ points }) => chart.resolution === 'day' || points.length === 1,
+  );
+
+  return (
+    <>
+      {dataSets.length > 0 && (
+        <LineChart
+          dataSet={dataSets}
+          width={width}
+          height={AXIS_HEIGHT}
+          maxValue={axisMaximum}
+          xScale={1}
+          xOffset={0}
+          // The library sizes its canvas from the spacing, even when every point has an x.
+          spacing={width / Math.max(...dataSets.map(({ data }) => data.length))}
+          initialSpacing={0}
+          endSpacing={0}
+          thickness={1.6}
+          yAxisExtraHeight={PLOT_INSET + LIBRARY_LINE_OFFSET}
+          yAxisLabelWidth={0}
+          yAxisThickness={0}
+          xAxisThickness={0}
+          hideAxesAndRules
+          hideDataPoints
+          disableScroll
+        />
+      )}
+      {markedSegments.flatMap(({ color, points }) =>
+        points.map(({ at, x, value, isPartial }) => (
+          <PointMarker
+            key={`${color}/${at}`}
+            x={x}
+            y={getPlotY(value, axisMaximum)}
+            size={isPartial ? 7 : 5}
+            color={color}
+            isHollow={isPartial}
+          />
+        )),
+      )}
+    </>
+  );
+});

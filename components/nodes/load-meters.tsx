@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+
+import { MeterBar } from '@/components/charts/meter-bar';
+import { Text } from '@/components/ui/text';
+import type { ColorToken } from '@/constants/theme';
+import type { NodeLoad } from '@/types/cluster';
+import { formatBytes, formatCount } from '@/utils/format';
+
+const HIGH_LOAD_PERCENT = 90;
+
+interface LoadMeterProps {
+  label: string;
+  percent: number;
+  detail: string | null;
+  color: ColorToken;
+  isStale: boolean;
+}
+
+function LoadMeter({ label, percent, detail, color, isStale }: LoadMeterProps) {
+  const currentColor = percent >= HIGH_LOAD_PERCENT ? 'warning' : color;
+  return (
+    <View className="flex-1 gap-1">
+      <View className="flex-row flex-wrap items-baseline justify-between">
+        <Text variant="footnote" color="muted">
+          {label}
+        </Text>
+        <Text variant="bodyStrong" color={isStale ? 'muted' : 'foreground'}>
+          {`${Math.round(percent)}%`}
+        </Text>
+      </View>
+      <MeterBar fraction={percent / 100} color={isStale ? 'muted' : currentColor} />
+      {detail !== null && (
+        <Text variant="footnote" color="muted">
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function describeMemory({ memoryUsedBytes, memoryTotalBytes }: NodeLoad): string | null {
+  if (memoryUsedBytes === null || memoryTotalBytes === null) return null;
+  return `${formatBytes(memoryUsedBytes)} of ${formatBytes(memoryTotalBytes)}`;
+}
+
+export function LoadMeters({ load, isStale }: { load: NodeLoad | null; isStale: boolean }) {
+  if (load === null) {
+    return (
+      <Text variant="detail" color="muted">
+        {isStale ? 'No CPU or memory figures' : 'This node does not share its CPU and memory'}
+      </Text>
+    );
+  }
+  const coreText = load.cpuCount === null ? null : formatCount(load.cpuCount, 'core');
+  return (
+    <View className="flex-row gap-4">
+      <LoadMeter
+        label="CPU"
+        percent={load.cpuPercent}
+        detail={coreText}
+        color="info"
+        isStale={isStale}
+      />
+      <LoadMeter
+        label="Memory"
+        percent={load.memoryPercent}
+        detail={describeMemory(load)}
+        color="link"
+        isStale={isStale}
+      />
+    </View>
+  );
+}
