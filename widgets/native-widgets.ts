@@ -1,4 +1,0 @@
-// TODO(insights): implement.
-import type { WidgetService } from '@/services/device/widgets';
-
-export const nativeWidgets: WidgetService = {};
