@@ -62,9 +62,7 @@ async function scanWorkflow(
     baselineAt: stored?.baselineAt ?? (isListUnread ? null : getBaselineTime(server.id, scan.runs)),
     scannedRevision: scan.hasUnreadRuns ? null : revision,
   };
-  // A run beyond the trimmed list can hold a failure that the stored snapshot never showed.
-  const trimmedSnapshot = trimSnapshot(snapshot);
-  const isCurrent = snapshot.scannedRevision !== null && isEqual(trimmedSnapshot, stored);
+  const isCurrent = !scan.hasUnreadRuns && isEqual(trimSnapshot(snapshot), stored);
   return isCurrent ? null : snapshot;
 }
 

@@ -14,42 +14,46 @@ import { resolveAlerts } from '../alerts/intake';
 import type { PollContext } from '../polling/poll-context';
 
 type GateAlert = Extract<Alert, { type: 'gate_pending' }>;
+type WorkflowAlert = Extract<Alert, { workflowName: string }>;
 
-/** Resolves each failure at the next success, so that a later failure is a new incident. */
-export function resolveFailureAlerts(serverId: string, snapshots: WorkflowSnapshot[]): void {
-  if (snapshots.length === 0) return;
-  const runsByName = new Map(snapshots.map(({ workflow, runs }) => [workflow.name, runs]));
-  for (const alertServerId of getClusterServerIds(serverId)) {
-    resolveAlerts(alertServerId, (alert) => {
-      if (alert.type !== 'workflow_failed') return null;
-      const runs = runsByName.get(alert.workflowName) ?? [];
-      const failedRun = runs.find((run) => run.runKey === alert.runKey) ?? {
-        startedAt: alert.occurredAt,
-        updatedAt: alert.occurredAt,
-      };
-      return findLaterSuccess(runs, failedRun)?.updatedAt ?? null;
-    });
+/** Covers every saved node of the cluster, because an alert stays with the node that raised it. */
+function listOpenAlerts(serverId: string): WorkflowAlert[] {
+  return getClusterServerIds(serverId).flatMap((id) =>
+    getAlerts(id)
+      .filter((alert) => alert.type === 'workflow_failed' || alert.type === 'gate_pending')
+      .filter((alert) => alert.resolvedAt === null),
+  );
+}
+
+/** `endTimes` has the resolution time of each alert, or null for one that stays open. */
+function applyEndTimes(alerts: WorkflowAlert[], endTimes: (number | null)[]): void {
+  const endTimesById = new Map(alerts.map((alert, index) => [alert.id, endTimes[index] ?? null]));
+  const endedAlerts = alerts.filter((alert) => endTimesById.get(alert.id) !== null);
+  for (const serverId of new Set(endedAlerts.map((alert) => alert.serverId))) {
+    resolveAlerts(serverId, (alert) => endTimesById.get(alert.id) ?? null);
   }
 }
 
-function resolveRemovedWorkflowAlerts({ server, startedAt }: PollContext): void {
-  const snapshots = getWorkflowSnapshots(server.id);
-  resolveAlerts(server.id, (alert) => {
-    const isRemoved = 'workflowName' in alert && !snapshots.has(alert.workflowName);
-    const isNewerThanPoll = alert.receivedAt >= startedAt && !alert.sources.includes('poll');
-    return isRemoved && !isNewerThanPoll ? getDaemonTime(server.id) : null;
-  });
+function findFailureEndTime(alert: WorkflowAlert, snapshot?: WorkflowSnapshot): number | null {
+  const runs = snapshot?.runs ?? [];
+  const failedRun = runs.find((run) => run.runKey === alert.runKey) ?? {
+    startedAt: alert.occurredAt,
+    updatedAt: alert.occurredAt,
+  };
+  return findLaterSuccess(runs, failedRun)?.updatedAt ?? null;
 }
 
 /** Resolves to when the gate stopped waiting, or to null without proof that it did. */
-async function findGateEndTime(context: PollContext, alert: GateAlert): Promise<number | null> {
-  const { server, client } = context;
-  const snapshot = getWorkflowSnapshots(server.id).get(alert.workflowName);
-  const listedRun = snapshot?.runs.find((run) => run.runKey === alert.runKey);
+async function findGateEndTime(
+  { server, client }: PollContext,
+  alert: GateAlert,
+  snapshot: WorkflowSnapshot,
+): Promise<number | null> {
+  const listedRun = snapshot.runs.find((run) => run.runKey === alert.runKey);
   if (listedRun && isRunFinished(listedRun)) return listedRun.updatedAt;
   if (listedRun?.pendingGates.some((gate) => gate.taskKey === alert.taskKey)) return null;
   // A failing state store answers 404 for every run, and so does a node with a store of its own.
-  const canProveAbsence = snapshot?.hasUnreadRuns === false && alert.serverId === server.id;
+  const canProveAbsence = !snapshot.hasUnreadRuns && alert.serverId === server.id;
   if (!listedRun && !canProveAbsence) return null;
 
   // The run list is cached for seconds, so it can be older than a push. The document never is.
@@ -59,23 +63,31 @@ async function findGateEndTime(context: PollContext, alert: GateAlert): Promise<
   return hasEnded ? (task?.endedAt ?? getDaemonTime(server.id)) : null;
 }
 
-async function resolveGateAlerts(context: PollContext, alertServerId: string): Promise<void> {
-  const openAlerts = getAlerts(alertServerId)
-    .filter((alert) => alert.type === 'gate_pending')
-    .filter((alert) => alert.resolvedAt === null);
-  if (openAlerts.length === 0) return;
+async function findEndTime(context: PollContext, alert: WorkflowAlert): Promise<number | null> {
+  const { server, startedAt } = context;
+  const snapshot = getWorkflowSnapshots(server.id).get(alert.workflowName);
+  if (!snapshot) {
+    const isNewerThanPoll = alert.receivedAt >= startedAt && !alert.sources.includes('poll');
+    return alert.serverId === server.id && !isNewerThanPoll ? getDaemonTime(server.id) : null;
+  }
+  return alert.type === 'gate_pending'
+    ? findGateEndTime(context, alert, snapshot)
+    : findFailureEndTime(alert, snapshot);
+}
 
-  const entries = await Promise.all(
-    openAlerts.map(async (alert) => [alert.id, await findGateEndTime(context, alert)] as const),
+/** Resolves each failure at the next success, so that a later failure is a new incident. */
+export function resolveFailureAlerts(serverId: string, snapshots: WorkflowSnapshot[]): void {
+  if (snapshots.length === 0) return;
+  const snapshotsByName = new Map(snapshots.map((snapshot) => [snapshot.workflow.name, snapshot]));
+  const alerts = listOpenAlerts(serverId).filter((alert) => alert.type === 'workflow_failed');
+  applyEndTimes(
+    alerts,
+    alerts.map((alert) => findFailureEndTime(alert, snapshotsByName.get(alert.workflowName))),
   );
-  const endTimes = new Map(entries);
-  resolveAlerts(alertServerId, (alert) => endTimes.get(alert.id) ?? null);
 }
 
 /** Checks every open alert against the stored snapshots, since a push can arrive after the fact. */
 export async function resolveOpenAlerts(context: PollContext): Promise<void> {
-  const serverId = context.server.id;
-  resolveRemovedWorkflowAlerts(context);
-  resolveFailureAlerts(serverId, [...getWorkflowSnapshots(serverId).values()]);
-  await Promise.all(getClusterServerIds(serverId).map((id) => resolveGateAlerts(context, id)));
+  const alerts = listOpenAlerts(context.server.id);
+  applyEndTimes(alerts, await Promise.all(alerts.map((alert) => findEndTime(context, alert))));
 }
