@@ -48,7 +48,7 @@ export function GateCard({ server, gate }: { server: Server; gate: PendingGate }
           {gate.prompt || `Let ${gate.workflowName} continue?`}
         </Text>
         {releasedTaskIds.length > 0 && (
-          <Text color="muted">{`Approving releases ${formatNameList(releasedTaskIds)}.`}</Text>
+          <Text color="muted">{`Runs if approved: ${formatNameList(releasedTaskIds)}`}</Text>
         )}
       </View>
       {gate.expiresAt !== null && <GateExpiry serverId={server.id} expiresAt={gate.expiresAt} />}

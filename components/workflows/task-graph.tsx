@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -57,8 +57,10 @@ function useGraphLayout(currentDefinitions: TaskDefinition[]) {
   const [definitions, setDefinitions] = useState(currentDefinitions);
   if (!isEqual(definitions, currentDefinitions)) setDefinitions(currentDefinitions);
   const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
-  const nodeSize = { width: NODE_SIZE.width * scale, height: NODE_SIZE.height * scale };
-  return canDrawGraph(definitions) ? { ...layOutGraph(definitions, nodeSize), nodeSize } : null;
+  return useMemo(() => {
+    const nodeSize = { width: NODE_SIZE.width * scale, height: NODE_SIZE.height * scale };
+    return canDrawGraph(definitions) ? { ...layOutGraph(definitions, nodeSize), nodeSize } : null;
+  }, [definitions, scale]);
 }
 
 interface TaskGraphProps {

@@ -31,12 +31,14 @@ export function TaskRow({ serverId, row, onPress }: TaskRowProps) {
             {task.mapItem}
           </Text>
         )}
-        <Text variant="detail" color={tone === 'success' ? 'muted' : tone}>
-          {isMapped
-            ? describeInstances(group.instances)
-            : describeTaskOutcome(task, group.definition)}
-        </Text>
-        {!isMapped && <TaskFacts serverId={serverId} task={task} definition={group.definition} />}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="detail" color={tone === 'success' ? 'muted' : tone} className="max-w-full">
+            {isMapped
+              ? describeInstances(group.instances)
+              : describeTaskOutcome(task, group.definition)}
+          </Text>
+          {!isMapped && <TaskFacts serverId={serverId} task={task} definition={group.definition} />}
+        </View>
       </View>
     </>
   );

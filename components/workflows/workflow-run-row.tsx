@@ -19,7 +19,7 @@ export function WorkflowRunRow({ serverId, run }: { serverId: string; run: Workf
       onPress={() => router.push(getWorkflowRunRoute(serverId, run.workflowName, run.runKey))}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Text variant="label" numberOfLines={2} className="max-w-full">
+        <Text variant="label" numberOfLines={2} className="min-w-[40%] flex-1">
           {run.workflowName}
         </Text>
         <StatusBadge {...WORKFLOW_STATE_APPEARANCES[run.state]} />

@@ -16,6 +16,8 @@ const MAX_GRAPH_EDGES = 80;
 
 const NODE_GAP = 12;
 const RANK_GAP = 32;
+/** Leaves room for the stroke of an edge at the border. */
+const HORIZONTAL_MARGIN = 2;
 
 interface Size {
   width: number;
@@ -50,7 +52,6 @@ function createGraph(tasks: readonly TaskDefinition[], nodeSize: Size) {
     nodesep: NODE_GAP,
     edgesep: NODE_GAP,
     ranksep: RANK_GAP,
-    marginx: 2,
   });
   const nodeNames = new Map(tasks.map((task, index) => [task.id, String(index)]));
   tasks.forEach((task, index) => {
@@ -62,35 +63,59 @@ function createGraph(tasks: readonly TaskDefinition[], nodeSize: Size) {
   return graph;
 }
 
+type TaskGraph = ReturnType<typeof createGraph>;
+
+/** dagre's own bounds leave out the edges, which can run outside the nodes. */
+function getHorizontalBounds(graph: TaskGraph) {
+  const nodes = graph.nodes().map((name) => graph.node(name));
+  const coordinates = [
+    ...nodes.flatMap(({ x = 0, width }) => [x - width / 2, x + width / 2]),
+    ...graph.edges().flatMap((edge) => graph.edge(edge).points?.map(({ x }) => x) ?? []),
+  ];
+  const left = Math.min(...coordinates) - HORIZONTAL_MARGIN;
+  return { left, width: Math.max(...coordinates) + HORIZONTAL_MARGIN - left };
+}
+
+/** dagre has one point on each rank and one between ranks. An edge passes a rank vertically. */
+function listWaypoints(points: Point[], rankHeight: number): Point[] {
+  return points
+    .slice(1, -1)
+    .filter((_, index) => index % 2 === 1)
+    .flatMap(({ x, y }) => [
+      { x, y: y - rankHeight / 2 },
+      { x, y: y + rankHeight / 2 },
+    ]);
+}
+
 /** Lays the tasks out from top to bottom. */
 export function layOutGraph(tasks: readonly TaskDefinition[], nodeSize: Size): GraphLayout {
+  if (tasks.length === 0) return { width: 0, height: 0, positions: new Map(), edges: [] };
   const graph = createGraph(tasks, nodeSize);
-  if (tasks.length > 0) layout(graph);
+  layout(graph);
+  const { left, width } = getHorizontalBounds(graph);
 
   function getNode(name: string) {
-    const { label: id = '', x = 0, y = 0 } = graph.node(name);
-    return { id, centerX: x, top: y - nodeSize.height / 2, bottom: y + nodeSize.height / 2 };
+    const { label: id = '', x = 0, y = 0, height } = graph.node(name);
+    return {
+      id,
+      top: { x: x - left, y: y - height / 2 },
+      bottom: { x: x - left, y: y + height / 2 },
+    };
   }
 
   const positions = graph
     .nodes()
     .map(getNode)
-    .map(({ id, centerX, top }) => [id, { x: centerX - nodeSize.width / 2, y: top }] as const);
+    .map(({ id, top }) => [id, { x: top.x - nodeSize.width / 2, y: top.y }] as const);
   const edges = graph.edges().map((edge) => {
     const [source, target] = [getNode(edge.v), getNode(edge.w)];
-    // An edge that skips a rank runs straight past that rank's nodes.
-    const waypoints = (graph.edge(edge).points ?? [])
-      .slice(1, -1)
-      .filter((_, index) => index % 2 === 1)
-      .flatMap(({ x, y }) => [-1, 1].map((side) => ({ x, y: y + (side * nodeSize.height) / 2 })));
-    const start = { x: source.centerX, y: source.bottom };
-    const end = { x: target.centerX, y: target.top };
-    return {
-      sourceId: source.id,
-      targetId: target.id,
-      svgPath: createSvgPath(start, waypoints, end),
-    };
+    const points = graph.edge(edge).points?.map(({ x, y }) => ({ x: x - left, y })) ?? [];
+    const svgPath = createSvgPath(
+      source.bottom,
+      listWaypoints(points, nodeSize.height),
+      target.top,
+    );
+    return { sourceId: source.id, targetId: target.id, svgPath };
   });
-  const { width = 0, height = 0 } = graph.graph();
-  return { width, height, positions: new Map(positions), edges };
+  return { width, height: graph.graph().height ?? 0, positions: new Map(positions), edges };
 }

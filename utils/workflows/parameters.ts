@@ -40,7 +40,8 @@ function parseNumber({ type, minimum, maximum }: WorkflowParameter, text: string
 
 function parseString({ maxLength }: WorkflowParameter, text: string): ParseResult {
   const value = text.trim();
-  if (/[\p{Cc}\u2028\u2029]/u.test(value)) return { error: 'Use one line, without tabs.' };
+  if (/[\x00-\x1f\x7f-\x9f\u2028\u2029]/.test(value))
+    return { error: 'Use one line, without tabs.' };
   if (maxLength !== null && [...value].length > maxLength) {
     return { error: `Use at most ${formatCount(maxLength, 'character')}.` };
   }

@@ -76,6 +76,16 @@ describe('layOutGraph', () => {
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
+  test('keeps every edge inside the drawing', () => {
+    const property = fc.property(shuffledTasks, (tasks) => {
+      const { width, edges } = layOutGraph(tasks, NODE_SIZE);
+
+      const xValues = edges.flatMap(({ svgPath }) => svgPath.match(/-?[\d.]+(?=,)/g).map(Number));
+      expect(xValues.filter((x) => x <= 0 || x >= width)).toEqual([]);
+    });
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
   test('accepts task IDs that are Object.prototype keys', () => {
     const tasks = [buildTask('constructor'), buildTask('__proto__', ['constructor'])];
 
