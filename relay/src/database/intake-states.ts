@@ -56,19 +56,19 @@ const WRITE_COMMITS_SQL = `
       "deviceId" bigint, id bigint, "acceptedAt" bigint, "releaseAt" bigint, "isEvent" boolean,
       "handleId" text, suite text, ciphertext text
     )
-    WHERE "deviceId" IN (SELECT id FROM updated)
+    WHERE "deviceId" = ANY(ARRAY(SELECT id FROM updated))
   ), saved_windows AS (
     INSERT INTO collapse_windows (device_id, collapse_id, expires_at, is_held)
     SELECT * FROM json_to_recordset($4)
       AS collapse_window ("deviceId" bigint, key text, "expiresAt" bigint, "isHeld" boolean)
-    WHERE "deviceId" IN (SELECT id FROM updated)
+    WHERE "deviceId" = ANY(ARRAY(SELECT id FROM updated))
     ON CONFLICT (device_id, collapse_id) DO UPDATE
       SET expires_at = excluded.expires_at, is_held = excluded.is_held
   ), saved_budgets AS (
     INSERT INTO flap_budgets (device_id, key, full_at, month, spent_count)
     SELECT * FROM json_to_recordset($5)
       AS budget ("deviceId" bigint, key text, "fullAt" bigint, month text, "spentCount" integer)
-    WHERE "deviceId" IN (SELECT id FROM updated)
+    WHERE "deviceId" = ANY(ARRAY(SELECT id FROM updated))
     ON CONFLICT (device_id, key) DO UPDATE
       SET full_at = excluded.full_at, month = excluded.month, spent_count = excluded.spent_count
   )
