@@ -2,6 +2,7 @@ import type { AppServices } from '@/services/app-services';
 import { type DaemonEndpoint, verifyDaemonIdentity } from '@/services/daemon/client-identity';
 import { RequestError } from '@/services/transport/request-error';
 import type { PairingDraft } from '@/store/pairing-store';
+import { useRelaySettingsStore } from '@/store/relay-settings-store';
 import { getServer, getServers } from '@/store/servers-store';
 import type { Server, ServerAddress } from '@/types/server';
 import type { AddressFormInput, AddressFormValues, PairingFormInput } from '@/utils/pairing-forms';
@@ -36,12 +37,13 @@ export async function loadPairingForm(
     (address) => address && hasSameOrigin(address.baseUrl, draft.url),
   );
   const { certFingerprint, headers } = await loadAddressForm(services, savedAddress ?? null);
+  const relayUrl = useRelaySettingsStore.getState().customRelayUrl ?? services.configuredRelayUrl;
   return {
     address: draft.url,
     certFingerprint: draft.fingerprint ?? certFingerprint,
     headers,
     name: server?.name ?? draft.name,
-    pushEnabled: server?.pushEnabled ?? true,
+    pushEnabled: server?.pushEnabled ?? relayUrl !== null,
   };
 }
 

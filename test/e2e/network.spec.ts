@@ -42,7 +42,7 @@ test('network: the banner names each obstacle, and goes once it is removed', asy
   const obstacles = [
     ['No network connection', () => context.setOffline(true), () => context.setOffline(false)],
     ['Connection refused', () => daemon.stop(), () => daemon.start()],
-    ['A proxy asked for a login', () => daemon.setFault('html'), () => daemon.setFault(null)],
+    ['This is not a scheduler', () => daemon.setFault('html'), () => daemon.setFault(null)],
   ];
 
   for (const [title, addObstacle, removeObstacle] of obstacles) {

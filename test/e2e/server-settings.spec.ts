@@ -3,12 +3,20 @@ import { expect, test } from '../support/fake-daemon-test';
 import { getButton, getServerCard, getVisibleText, openTab } from '../support/navigation';
 import { getField, openServerSettings, pairServer } from '../support/pairing';
 
-async function dragHorizontally(page, locator, endX: number) {
+/** Drags a finger from the element's center to the left edge of the screen. */
+async function swipeLeft(page, locator) {
   await locator.hover();
-  const { y, height } = await locator.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(endX, y + height / 2, { steps: 10 });
-  await page.mouse.up();
+  const { x, y, width, height } = await locator.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, ...positions) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: positions.map((position) => ({ x: position, y: y + height / 2 })),
+    });
+  const startX = x + width / 2;
+  await sendTouch('touchStart', startX);
+  for (let step = 9; step >= 1; step--) await sendTouch('touchMove', (startX * step) / 10);
+  await sendTouch('touchEnd');
 }
 
 test.beforeEach(({ page, daemon }) => pairServer(page, daemon, { pollSeconds: 30 }));
@@ -27,7 +35,7 @@ test('acceptance 5: the interval’s input and slider clamp to 1 and 300', async
     await expect(input).toHaveValue(expected);
     await expect(slider).toHaveAttribute('aria-valuenow', expected);
   }
-  await dragHorizontally(page, slider, 0);
+  await swipeLeft(page, slider);
 
   await expect(input).toHaveValue('1');
   await openTab(page, 'Settings');
@@ -67,7 +75,7 @@ test('settings: a new name survives a restart', async ({ page }) => {
 test('settings: swiping a server’s row offers to delete it', async ({ page }) => {
   await openTab(page, 'Settings');
 
-  await dragHorizontally(page, page.getByTestId('server-row'), 20);
+  await swipeLeft(page, page.getByTestId('server-row'));
   await page.getByText('Delete', { exact: true }).click();
   await getButton(page, 'Delete').click();
 

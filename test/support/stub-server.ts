@@ -38,9 +38,13 @@ export function answerAsDaemon(request, response) {
 }
 
 /** A loopback server that logs its requests. Assign `handleRequest` to change its responses. */
-export async function startStubServer({ handleRequest = answerAsDaemon, certificate = null } = {}) {
+export async function startStubServer({
+  handleRequest = answerAsDaemon,
+  certificate = null,
+  port: requestedPort = 0,
+} = {}) {
   const httpServer = certificate ? createHttpsServer(certificate) : createHttpServer();
-  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
+  await once(httpServer.listen(requestedPort, '127.0.0.1'), 'listening');
   const { port } = httpServer.address() as AddressInfo;
 
   const stub = {
