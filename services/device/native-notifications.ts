@@ -16,9 +16,18 @@ const MIN_SCHEDULE_DELAY_MS = 2 * SECOND_MS;
 
 /** Android drops updates above five a second, which would leave a summary with an old count. */
 const MIN_UPDATE_INTERVAL_MS = 250;
+/** Removing or replacing a notification can cut off its sound, and a storm does both at once. */
+const SOUND_DURATION_MS = 3 * SECOND_MS;
 
 let isConfigured = false;
-let latestPost = { id: '', postedAt: 0 };
+/** When each recent notification may next be changed, on the clock of `performance.now`. */
+const cooldownEndTimes = new Map<string, number>();
+
+async function waitForCooldown(id: string): Promise<void> {
+  const remainingMs = (cooldownEndTimes.get(id) ?? 0) - performance.now();
+  cooldownEndTimes.delete(id);
+  if (remainingMs > 0) await delay(remainingMs);
+}
 
 async function ensureConfigured(): Promise<void> {
   if (isConfigured) return;
@@ -35,7 +44,7 @@ function toPermission(response: ExpoNotifications.PermissionResponse): Notificat
 /** Without a handler, the OS drops a notification that arrives while the app is in the foreground. */
 async function getForegroundBehavior({ request }: ExpoNotifications.Notification) {
   return {
-    shouldShowBanner: request.content.data?.isInterrupting === true,
+    shouldShowBanner: request.content.data?.hasBanner === true,
     shouldShowList: true,
     shouldPlaySound: true,
     shouldSetBadge: false,
@@ -47,7 +56,9 @@ async function postNotification(
   trigger: ExpoNotifications.NotificationTriggerInput,
 ): Promise<void> {
   const { id, kind, title, subtitle, body, category, hasSound } = notification;
-  const isInterrupting = hasSound || kind === 'app_notice';
+  const hasBanner = hasSound || kind === 'app_notice';
+  // A silent update keeps its level, because a Focus would hide a passive one from the lock screen.
+  const isPassive = !hasBanner && category === null;
   await ensureConfigured();
   await ExpoNotifications.scheduleNotificationAsync({
     identifier: id,
@@ -56,8 +67,8 @@ async function postNotification(
       title,
       body,
       sound: hasSound,
-      interruptionLevel: isInterrupting ? CHANNELS[kind].interruptionLevel : 'passive',
-      data: { payload: serializePayload(notification), isInterrupting },
+      interruptionLevel: isPassive ? 'passive' : CHANNELS[kind].interruptionLevel,
+      data: { payload: serializePayload(notification), hasBanner },
       ...(subtitle !== null && { subtitle }),
       ...(category !== null && { categoryIdentifier: category }),
     },
@@ -74,12 +85,10 @@ export const nativeNotifications: NotificationService = {
   },
 
   async showNotification(notification) {
-    const isRapidUpdate =
-      notification.id === latestPost.id &&
-      Date.now() - latestPost.postedAt < MIN_UPDATE_INTERVAL_MS;
-    if (isRapidUpdate) await delay(MIN_UPDATE_INTERVAL_MS);
+    await waitForCooldown(notification.id);
     await postNotification(notification, { channelId: notification.kind });
-    latestPost = { id: notification.id, postedAt: Date.now() };
+    const cooldownMs = notification.hasSound ? SOUND_DURATION_MS : MIN_UPDATE_INTERVAL_MS;
+    cooldownEndTimes.set(notification.id, performance.now() + cooldownMs);
   },
 
   scheduleNotification: (notification, deliverAt) =>
@@ -90,6 +99,7 @@ export const nativeNotifications: NotificationService = {
     }),
 
   async removeNotification(id) {
+    await waitForCooldown(id);
     await ExpoNotifications.cancelScheduledNotificationAsync(id);
     await ExpoNotifications.dismissNotificationAsync(id);
   },

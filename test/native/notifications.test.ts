@@ -8,9 +8,12 @@ import { GATE_NOTIFICATION } from '@/test/support/native-notification';
 jest.mock('expo-notifications', () =>
   jest.requireActual('@/test/support/native-notification').createExpoNotificationsMock(),
 );
+jest.useFakeTimers();
 
 const expo = jest.mocked(ExpoNotifications);
 const isAndroid = Platform.OS === 'android';
+
+beforeEach(() => jest.advanceTimersByTime(HOUR_MS));
 
 async function showAndGetRequest(overrides = {}) {
   await nativeNotifications.showNotification({ ...GATE_NOTIFICATION, ...overrides });
@@ -33,18 +36,24 @@ test('each kind has its own Android channel', async () => {
 });
 
 test.each([
-  ['gate_pending', true, 'timeSensitive'],
-  ['run_failed', true, 'timeSensitive'],
-  ['run_failed', false, 'passive'],
-  ['sla_breach', true, 'active'],
-  ['app_notice', false, 'active'],
-])(
-  '%s with hasSound=%s has the interruption level %s',
-  async (kind, hasSound, interruptionLevel) => {
-    const { content } = await showAndGetRequest({ kind, hasSound });
-    expect(content).toMatchObject({ sound: hasSound, interruptionLevel });
-  },
-);
+  [{ kind: 'gate_pending', category: 'gate', hasSound: true }, 'timeSensitive'],
+  [{ kind: 'run_failed', category: 'incident', hasSound: false }, 'timeSensitive'],
+  [{ kind: 'run_failed', category: null, hasSound: false }, 'passive'],
+  [{ kind: 'sla_breach', category: 'incident', hasSound: true }, 'active'],
+  [{ kind: 'app_notice', category: null, hasSound: false }, 'active'],
+])('%j has the interruption level %s', async (overrides, interruptionLevel) => {
+  const { content } = await showAndGetRequest(overrides);
+  expect(content).toMatchObject({ sound: overrides.hasSound, interruptionLevel });
+});
+
+test('a notification is not removed while its sound plays', async () => {
+  await showAndGetRequest();
+  void nativeNotifications.removeNotification(GATE_NOTIFICATION.id);
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(expo.dismissNotificationAsync).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(expo.dismissNotificationAsync).toHaveBeenCalledWith(GATE_NOTIFICATION.id);
+});
 
 test.each([
   ['gate', 'approve', false],
