@@ -1,5 +1,3 @@
-import { isEqual } from 'es-toolkit';
-
 import {
   deleteIncidentStates,
   getIncidents,
@@ -21,14 +19,10 @@ export function storeDerivedStates(serverId: string): void {
 export function storeDecidedStates(serverId: string, decisions: PagingDecision[]): void {
   const storedStates = getIncidentStates(serverId);
   const entries = decisions
+    .filter(({ incident }) => incident.serverId === serverId)
     // The user can acknowledge or snooze while the notifications are being posted.
-    .filter(
-      ({ incident }) =>
-        incident.serverId === serverId && storedStates.get(incident.key) === incident.state,
-    )
-    .flatMap(({ incident, nextState }) =>
-      nextState && !isEqual(nextState, incident.state) ? [[incident.key, nextState] as const] : [],
-    );
+    .filter(({ incident }) => storedStates.get(incident.key) === incident.state)
+    .flatMap(({ incident, nextState }) => (nextState ? [[incident.key, nextState] as const] : []));
   const openKeys = new Set(getIncidents(serverId).map(({ key }) => key));
   const resolvedKeys = [...storedStates.keys()].filter((key) => !openKeys.has(key));
 

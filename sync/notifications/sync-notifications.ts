@@ -34,7 +34,7 @@ async function updateTray({ notifications }: AppServices, plan: NotificationPlan
 }
 
 function storePlanResult(input: PlanInput, plan: NotificationPlan): void {
-  for (const serverId of getPagingServerIds()) storeDecidedStates(serverId, plan.decisions);
+  for (const serverId of getPagingServerIds()) storeDecidedStates(serverId, plan.stateChanges);
   if (!isEqual(plan.nextLedger, input.ledger)) useNotificationLedgerStore.setState(plan.nextLedger);
   const processedIds = input.pendingAlerts.map((alert) => alert.id);
   updateAlerts(processedIds, { isNotificationPending: false });

@@ -94,8 +94,8 @@ export function collectIncidents(
   }
 
   return [...alertsByKey].map(([key, entry]) => ({
-    ...entry,
     key,
+    ...entry,
     serverId: entry.firstAlert.serverId,
     state: deriveState(entry, storedStates.get(key), alertsById),
   }));

@@ -52,7 +52,8 @@ export interface NotificationPlan {
   posts: AppNotification[];
   reminders: Reminder[];
   removedIds: string[];
-  decisions: PagingDecision[];
+  /** The decisions that change their incident's state. */
+  stateChanges: PagingDecision[];
   nextLedger: NotificationLedger;
   /** When the plan changes if nothing but the time does. */
   expiresAt: number;
@@ -117,7 +118,7 @@ export function planNotifications(input: PlanInput): NotificationPlan {
       .filter(({ deliverAt }) => deliverAt > now)
       .filter(({ notification: { id } }) => hasChanged(id) || !tray.scheduledIds.includes(id)),
     removedIds: listRemovedIds(input, signatures),
-    decisions,
+    stateChanges: decisions.filter(({ incident, nextState }) => nextState !== incident.state),
     nextLedger: { signatures, sounds },
     expiresAt: decisions.reduce(
       (earliest, { expiresAt }) => Math.min(earliest, expiresAt),

@@ -9,7 +9,7 @@ const REMINDER_GRACE_MS = 15 * SECOND_MS;
 
 export interface PagingDecision {
   incident: Incident;
-  /** The incident's state once the notifications are posted. */
+  /** The state once the notifications are posted. It is `incident.state` itself if unchanged. */
   nextState: IncidentState | null;
   /** `page` is `show` with a request for a sound. `schedule` is for `nextState.reminderAt`. */
   presentation: 'hide' | 'show' | 'page' | 'schedule';
@@ -56,9 +56,10 @@ export function decidePaging(
   if (!isHeld) return { ...unchanged, nextState: pagedState, presentation: 'page' };
 
   const reminderAt = releaseAt === Infinity ? null : releaseAt;
+  const isUnchanged = state.phase === 'due' && state.reminderAt === reminderAt;
   return {
     incident,
-    nextState: { ...state, phase: 'due', reminderAt },
+    nextState: isUnchanged ? state : { ...state, phase: 'due', reminderAt },
     presentation: reminderAt === null ? 'hide' : 'schedule',
     expiresAt: releaseAt,
   };
