@@ -41,7 +41,7 @@ export function AlertRow({ alert }: { alert: Alert }) {
         >
           <AlertIcon {...getAlertAppearance(alert)} />
           <View className="flex-1 gap-0.5">
-            <Text variant={alert.isRead ? 'body' : 'bodyStrong'} numberOfLines={2}>
+            <Text variant={alert.isRead ? 'body' : 'bodyStrong'} numberOfLines={3}>
               {alert.title}
             </Text>
             <Text variant="detail" color="muted" numberOfLines={2}>

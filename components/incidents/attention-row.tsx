@@ -31,7 +31,7 @@ export function AttentionRow({
       >
         <AlertIcon {...appearance} />
         <View className="flex-1">
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={3}>
             {title}
           </Text>
           {children}

@@ -15,7 +15,7 @@ export function useGroupAppearance(
   const snoozeEnd = useClockValue((now) => formatUntil(getEarliestSnoozeEnd(group), now));
   switch (status) {
     case 'open':
-      return { status, label: 'Open', icon: 'alert-circle', tone: 'danger' };
+      return { status, label: 'Ongoing', icon: 'alert-circle', tone: 'danger' };
     case 'snoozed':
       return { status, label: `Snoozed ${snoozeEnd}`, icon: 'alarm', tone: 'info' };
     case 'acknowledged':

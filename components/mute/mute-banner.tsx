@@ -29,12 +29,13 @@ function useScopeHolds(): ScopeHolds[] {
   const quietHours = usePhonePagingStore((state) => state.quietHours);
   const serverPagings = useServerPagingStore();
   const jobPagings = useJobPagingStore();
-  const serverHolds = useServers().flatMap(({ id: serverId, name }) => [
+  const servers = useServers();
+  const serverHolds = servers.flatMap(({ id: serverId, name }) => [
     { name, scope: { serverId, jobName: null }, holds: serverPagings[serverId] ?? NO_HOLDS },
     ...[...(jobPagings[serverId] ?? [])]
       .filter(([, paging]) => !paging.isCritical)
       .map(([jobName, holds]) => ({
-        name: `${jobName} on ${name}`,
+        name: servers.length > 1 ? `${jobName} on ${name}` : jobName,
         scope: { serverId, jobName },
         holds,
       })),

@@ -8,6 +8,8 @@ import { TextField } from '@/components/ui/text-field';
 import { formatMinuteOfDay, WEEKDAYS } from '@/utils/paging/quiet-hours';
 import { parseTimeOfDay, type QuietHoursFormValues } from '@/utils/paging/quiet-hours-form';
 
+const WORKDAY_COUNT = 5;
+
 interface FieldProps {
   control: Control<QuietHoursFormValues>;
 }
@@ -44,16 +46,18 @@ function WeekdayField({ control }: FieldProps) {
   return (
     <View role="group" aria-label="Starting on">
       <Text variant="bodyStrong">Starting on</Text>
-      <View className="flex-row flex-wrap gap-x-2">
-        {WEEKDAYS.map(({ label, value }) => (
-          <FilterChip
-            key={value}
-            label={label}
-            isSelected={field.value.includes(value)}
-            onPress={() => field.onChange(xor(field.value, [value]))}
-          />
-        ))}
-      </View>
+      {[WEEKDAYS.slice(0, WORKDAY_COUNT), WEEKDAYS.slice(WORKDAY_COUNT)].map((days, index) => (
+        <View key={index} className="flex-row flex-wrap gap-x-2">
+          {days.map(({ label, value }) => (
+            <FilterChip
+              key={value}
+              label={label}
+              isSelected={field.value.includes(value)}
+              onPress={() => field.onChange(xor(field.value, [value]))}
+            />
+          ))}
+        </View>
+      ))}
       {fieldState.error && (
         <Text role="alert" variant="detail" color="danger">
           {fieldState.error.message}

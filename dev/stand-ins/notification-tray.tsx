@@ -16,7 +16,8 @@ const styles = StyleSheet.create({
   handle: {
     position: 'absolute',
     top: 0,
-    alignSelf: 'center',
+    left: '50%',
+    marginLeft: -60,
     width: 120,
     height: 7,
     borderBottomLeftRadius: 7,
