@@ -48,21 +48,21 @@ async function raceEndpoints(
 /**
  * Chooses the address for each request. A choice lasts until that address fails or the network
  * epoch changes. On another network a plain-HTTP LAN address is an unrelated host, so it is never
- * a failover target, and it is used only after an identity check.
+ * a failover target. Any plain-HTTP address is used only after an identity check.
  */
 export function createRouter({ transport, loadEndpoints, getNetworkEpoch }: RouterOptions) {
   let selection: { epoch: number; route: Promise<Route> } | null = null;
   let failoverEpoch: number | null = null;
 
+  async function createSingleRoute(endpoint: DaemonEndpoint): Promise<Route> {
+    if (endpoint.transport !== 'https') await verifyDaemonIdentity(transport, endpoint);
+    return { endpoint, hasAlternative: false };
+  }
+
   async function selectRoute(epoch: number): Promise<Route> {
     const [primary, secondary] = await loadEndpoints();
-    if (secondary === null || secondary.transport === 'lan') {
-      if (primary.transport === 'lan') await verifyDaemonIdentity(transport, primary);
-      return { endpoint: primary, hasAlternative: false };
-    }
-    if (primary.transport === 'lan' && failoverEpoch === epoch) {
-      return { endpoint: secondary, hasAlternative: false };
-    }
+    if (secondary === null || secondary.transport === 'lan') return createSingleRoute(primary);
+    if (primary.transport === 'lan' && failoverEpoch === epoch) return createSingleRoute(secondary);
     const endpoint = await raceEndpoints(transport, primary, secondary);
     if (endpoint === secondary) failoverEpoch = epoch;
     return { endpoint, hasAlternative: true };

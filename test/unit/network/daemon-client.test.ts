@@ -11,12 +11,12 @@ import { createTestServices } from '../../support/test-services';
 
 const getBody = (body) => body;
 
-/** A mesh address needs no identity check, so `handleRequest` sees only the request under test. */
+/** The `https` transport skips the identity check, so `handleRequest` sees only one request. */
 async function setUpClient(handleRequest, { subPath = '', token = 'secret' } = {}) {
   const stub = await startStubServer({ handleRequest });
   const services = await createTestServices({ transport: nodeTransport });
   const daemon = { url: stub.url + subPath, token };
-  const server = await addTestServer(services, daemon, { transport: 'mesh' });
+  const server = await addTestServer(services, daemon, { transport: 'https' });
   return { stub, services, server, client: getDaemonClient(services, server) };
 }
 

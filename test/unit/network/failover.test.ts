@@ -193,3 +193,11 @@ describe('a plain-HTTP LAN address', () => {
     expect(listTokenUse(primary)).toEqual([false, false, true]);
   });
 });
+
+test('a mesh address is checked without the token too, because the VPN may be off', async () => {
+  const { client, primary } = await setUpServer('mesh');
+
+  await fetchAccess(client);
+
+  expect(listTokenUse(primary)).toEqual([false, true]);
+});
