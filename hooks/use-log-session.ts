@@ -17,7 +17,14 @@ export function useLogSession(
   useEffect(() => {
     const session = new LogSession(getDaemonClient(services, server), setSnapshot);
     void session.start(initialFollowLog);
-    return () => session.close();
+    // Android's keep-alive service would otherwise let a log stream for hours in the background.
+    const removeListener = services.lifecycle.addForegroundListener((isForeground) =>
+      isForeground ? session.resume() : session.suspend(),
+    );
+    return () => {
+      removeListener();
+      session.close();
+    };
   }, [services, server, initialFollowLog]);
 
   return snapshot;

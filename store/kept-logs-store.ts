@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 
 import type { KeptLog, LogWindow } from '@/types/log';
 import type { Run } from '@/types/run';
-import { selectKeptTail, selectRetainedLogs } from '@/utils/logs/retention';
+import { selectKeptLines, selectRetainedLogs } from '@/utils/logs/retention';
 import { getRunTimestamp, isSameRun, type RunReference } from '@/utils/run-identity';
 
 import { createServerCollectionStore } from './persistence/create-server-collection-store';
@@ -75,7 +75,7 @@ export function keepLog(serverId: string, log: KeptLog): void {
   const storedLog = logs.get(getLogKey(log));
   if (storedLog && !isMoreComplete(log, storedLog)) return;
 
-  logs.set(getLogKey(log), { ...log, ...selectKeptTail(log) });
+  logs.set(getLogKey(log), { ...log, ...selectKeptLines(log) });
   const retainedLogs = selectRetainedLogs([...logs.values()]);
   store.setValue(serverId, new Map(retainedLogs.map((item) => [getLogKey(item), item])));
 }

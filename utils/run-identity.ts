@@ -13,5 +13,6 @@ export function getRunTimestamp(run: Pick<Run, 'startedAt' | 'endedAt'>): number
 /** Both runs must belong to the same job and server. */
 export function isSameRun(first: RunReference | null, second: RunReference | null): boolean {
   if (first === null || second === null || first.peerName !== second.peerName) return false;
+  if ((first.startedAt === null) !== (second.startedAt === null)) return false;
   return Math.abs(getRunTimestamp(first) - getRunTimestamp(second)) <= TIMESTAMP_TOLERANCE_MS;
 }

@@ -29,6 +29,8 @@ import { JobRow } from './job-row';
 
 /** Anchoring to the first visible row would hide a job that fails and moves above it. */
 const NO_SCROLL_ANCHOR = { disabled: true };
+/** About two rows. Every search key renders the off-screen rows too. */
+const DRAW_DISTANCE = 180;
 
 function listFilterLabels({ statuses, tags }: JobFilters): string[] {
   const statusLabels = statuses.map((status) => JOB_STATUS_APPEARANCES[status].label);
@@ -99,6 +101,7 @@ export function JobsBoard({ server }: { server: Server }) {
         }
         refreshControl={<PullToRefresh onRefresh={() => pollServer(services, server.id)} />}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        drawDistance={DRAW_DISTANCE}
         indicatorStyle="white"
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

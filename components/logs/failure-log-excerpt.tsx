@@ -14,14 +14,12 @@ import { findRunLog, useKeptLogs } from '@/store/kept-logs-store';
 import { captureRunLog } from '@/sync/kept-logs/capture-logs';
 import type { Run } from '@/types/run';
 import type { Server } from '@/types/server';
-import { hasOutput } from '@/utils/logs/error-lines';
+import { selectExcerpt } from '@/utils/logs/error-lines';
 import { getRunRoute } from '@/utils/run-route';
 
 import { LogLineRow } from './log-line-row';
 import { explainMissingLog } from './missing-log';
 import { PeerLogNotice } from './peer-log-notice';
-
-const EXCERPT_LINE_COUNT = 6;
 
 interface FailureLogExcerptProps {
   server: Server;
@@ -52,7 +50,7 @@ function MissingExcerpt({ server, jobName, run }: FailureLogExcerptProps) {
 
 function KeptExcerpt({ server, jobName, run }: FailureLogExcerptProps) {
   const lines = findRunLog(useKeptLogs(server.id), jobName, run)?.lines ?? [];
-  const excerptLines = lines.filter(hasOutput).slice(-EXCERPT_LINE_COUNT);
+  const excerptLines = selectExcerpt(lines);
   const shareRun = useShareRun(server.name, jobName);
 
   return (

@@ -15,6 +15,10 @@ const ROW_STYLES: Record<DiffRow['kind'], { marker: string; className: string }>
   collapsed: { marker: '…', className: 'bg-bar py-1 text-muted' },
 };
 
+function isPartialLog({ source, firstIndex, lines }: KeptLog): boolean {
+  return source === 'push' || firstIndex > 0 || lines.some((line) => line.stream === 'notice');
+}
+
 interface LogChangesProps {
   log: KeptLog;
   successLog: KeptLog;
@@ -24,11 +28,9 @@ export function LogChanges({ log, successLog }: LogChangesProps) {
   const rows = diffLogs(successLog.lines, log.lines);
   const addedCount = rows.filter((row) => row.kind === 'added').length;
   const removedCount = rows.filter((row) => row.kind === 'removed').length;
-  const isPartial = [log, successLog].some(
-    ({ source, firstIndex }) => source === 'push' || firstIndex > 0,
-  );
+  const isPartial = isPartialLog(log) || isPartialLog(successLog);
   const basis = `Compared with the successful run of ${formatExactTime(successLog.occurredAt)}, ignoring timestamps.`;
-  const description = isPartial ? `${basis} Only the kept last lines are compared.` : basis;
+  const description = isPartial ? `${basis} Only the kept lines are compared.` : basis;
 
   if (addedCount + removedCount === 0) {
     return (

@@ -21,7 +21,7 @@ const STATUS_APPEARANCES: Record<LogViewerStatus | 'paused', StatusAppearance> =
     icon: 'warning',
     tone: 'warning',
   },
-  failed: { label: 'The server refused the rest of this log', icon: 'warning', tone: 'danger' },
+  failed: { label: 'Could not load the rest of this log', icon: 'warning', tone: 'danger' },
   complete: { label: 'Finished', icon: 'document-text-outline', tone: 'muted' },
   replaced: {
     label: 'A newer run replaced the rest of this log',

@@ -26,7 +26,7 @@ const GROWING_STATUSES: LogViewerStatus[] = [
 /** Explains why a log without paging may not start at its first line. */
 function describeMissingStart(log: LogWindow, status: LogViewerStatus): string | null {
   if (status === 'pushed') return 'An alert carries only the last lines.';
-  if (status === 'kept') return log.firstIndex > 0 ? 'Only the end of this log was kept.' : null;
+  if (status === 'kept') return log.firstIndex > 0 ? 'Earlier lines were not kept.' : null;
   if (log.firstIndex > 0) return `Only the last ${formatCount(MAX_LOG_LINES, 'line')} are shown.`;
   if (log.lines.length < REPLAY_LINE_COUNT) return null;
   return `The server holds only ${formatCount(REPLAY_LINE_COUNT, 'line')}, so earlier ones may be missing.`;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ConnectionBanner } from '@/components/connection/connection-banner';
 import { IconButton } from '@/components/ui/icon-button';
@@ -39,6 +40,8 @@ interface RunLogProps {
 export function RunLog({ server, jobName, finishedRun }: RunLogProps) {
   const services = useServices();
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('log');
+  // On a small phone, the keyboard and the headline together would leave no room for the log.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const shareRun = useShareRun(server.name, jobName);
   const snapshot = useLogSession(server, async (session) => {
     await followRunLog(session, server.id, jobName, finishedRun);
@@ -67,7 +70,7 @@ export function RunLog({ server, jobName, finishedRun }: RunLogProps) {
         )
       }
     >
-      {run && (
+      {run && !isKeyboardVisible && (
         <View className="gap-2 px-4 pb-2">
           <RunHeadline serverId={server.id} run={run} />
           <SegmentedControl

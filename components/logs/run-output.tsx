@@ -28,22 +28,26 @@ export function RunOutput({ server, jobName, run, snapshot, keptLog }: RunOutput
   const services = useServices();
   const job = useJob(server.id, jobName);
   const socketPath = run?.logSocketPath;
-  const viewerProps = {
-    hasFailed: isFailedState(run?.state),
-    fetchOlderLines: socketPath
-      ? (beforeIndex: number) =>
-          fetchOlderLines(getDaemonClient(services, server), socketPath, beforeIndex)
-      : undefined,
-  };
+  const hasFailed = isFailedState(run?.state);
+  const fetchPage = socketPath
+    ? (beforeIndex: number) =>
+        fetchOlderLines(getDaemonClient(services, server), socketPath, beforeIndex)
+    : undefined;
 
   if (snapshot.log.lines.length > 0) {
     return (
-      <LogViewer key="streamed" {...viewerProps} log={snapshot.log} status={snapshot.status} />
+      <LogViewer
+        key="streamed"
+        hasFailed={hasFailed}
+        fetchOlderLines={fetchPage}
+        log={snapshot.log}
+        status={snapshot.status}
+      />
     );
   }
   if (keptLog && keptLog.lines.length > 0) {
     const status = keptLog.source === 'push' ? 'pushed' : 'kept';
-    return <LogViewer key={status} {...viewerProps} log={keptLog} status={status} />;
+    return <LogViewer key={status} hasFailed={hasFailed} log={keptLog} status={status} />;
   }
   const isLoading =
     snapshot.status === 'connecting' || (snapshot.status === 'live' && run?.state !== 'running');

@@ -53,7 +53,7 @@ export async function fetchRunsEndedBetween(
   const runs = await fetchRuns(client, jobName);
   const newRuns = runs.filter((run) => (run.endedAt ?? 0) > (earlier.lastRun?.endedAt ?? 0));
   if (newRuns.length >= RUN_LIST_LIMIT) return null;
-  return newRuns.filter(
-    (run) => run.state !== 'skipped' && (run.endedAt ?? 0) <= (later.lastRun?.endedAt ?? 0),
-  );
+  // An instance that is running in `later` can end before the run list is read.
+  const latestEnd = later.instanceIds.length > 0 ? (later.lastRun?.endedAt ?? 0) : Infinity;
+  return newRuns.filter((run) => run.state !== 'skipped' && (run.endedAt ?? 0) <= latestEnd);
 }

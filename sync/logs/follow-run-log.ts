@@ -9,7 +9,8 @@ import type { LogSession } from './log-session';
 import { isLogAddressable, readFinishedLog, readJobLog, readSocketLog } from './read-log';
 import { trackInstance } from './running-instance';
 
-const REATTACH_DELAY_MS = 1000;
+const REATTACH_DELAY_MS = 500;
+const MAX_REATTACH_DELAY_MS = 5000;
 
 const UNREPORTED_RUNNING_RUN: Run = {
   state: 'running',
@@ -35,7 +36,7 @@ async function publishRunningRun(session: LogSession, jobName: string, activity:
 async function followInstance(session: LogSession, jobName: string, initial: JobActivity) {
   const instance = trackInstance(session.client, jobName, initial);
   const socketPath = initial.currentRun?.logSocketPath;
-  while (true) {
+  for (let attemptCount = 1; ; attemptCount++) {
     const ending = await session.runWithRetry((connection) =>
       socketPath
         ? readSocketLog(connection, socketPath)
@@ -49,7 +50,7 @@ async function followInstance(session: LogSession, jobName: string, initial: Job
       };
     }
     session.publish({ status: ending === 'replaced' ? 'replaced' : 'idle' });
-    await session.sleep(REATTACH_DELAY_MS);
+    await session.sleep(Math.min(attemptCount * REATTACH_DELAY_MS, MAX_REATTACH_DELAY_MS));
   }
 }
 

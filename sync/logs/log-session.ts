@@ -1,4 +1,4 @@
-import { debounce, delay } from 'es-toolkit';
+import { debounce, delay, noop } from 'es-toolkit';
 
 import { STALL_TIMEOUT_MS } from '@/constants/log-limits';
 import type { DaemonClient } from '@/services/daemon/client';
@@ -8,13 +8,16 @@ import type { LogWindow } from '@/types/log';
 import type { Run } from '@/types/run';
 import { needsRepairing } from '@/utils/health';
 import { createLogBuffer } from '@/utils/logs/log-buffer';
-import { EMPTY_LOG } from '@/utils/logs/log-window';
+import { EMPTY_LOG, getEndIndex } from '@/utils/logs/log-window';
 
 import { withChildController } from './child-controller';
 import type { LogConnection, LogEnding } from './read-log';
 
 /** Appended lines are published at this interval, so rendering does not depend on the line rate. */
-const PUBLISH_INTERVAL_MS = 250;
+const PUBLISH_INTERVAL_MS = 200;
+/** A batch of more than a screen of lines cannot be read as it passes, so the next waits longer. */
+const BURST_LINE_COUNT = 50;
+const BURST_PUBLISH_INTERVAL_MS = 500;
 const INITIAL_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 15_000;
 
@@ -47,8 +50,10 @@ export class LogSession {
   readonly buffer = createLogBuffer(() => this.publishLines());
   private readonly controller = new AbortController();
   private snapshot = INITIAL_LOG_SNAPSHOT;
+  private attemptController: AbortController | null = null;
+  private suspension: Promise<void> | null = null;
+  private endSuspension = noop;
   private publishTimer: ReturnType<typeof setTimeout> | null = null;
-  private failureCount = 0;
 
   constructor(
     readonly client: DaemonClient,
@@ -69,6 +74,17 @@ export class LogSession {
     if (this.publishTimer !== null) clearTimeout(this.publishTimer);
   }
 
+  /** Drops the connection until `resume`, after which the log continues as after any reconnect. */
+  suspend(): void {
+    this.suspension ??= new Promise((resolve) => (this.endSuspension = resolve));
+    this.attemptController?.abort();
+  }
+
+  resume(): void {
+    this.suspension = null;
+    this.endSuspension();
+  }
+
   publish(changes: Partial<Omit<LogSnapshot, 'log'>>): void {
     if (this.controller.signal.aborted) return;
     this.snapshot = { ...this.snapshot, ...changes, log: this.buffer.getWindow() };
@@ -85,7 +101,11 @@ export class LogSession {
     attempt: (connection: LogConnection) => Promise<Result>,
   ): Promise<Result> {
     const { signal } = this.controller;
+    let delayMs = INITIAL_RETRY_DELAY_MS;
     while (true) {
+      if (this.suspension) await this.suspension;
+      const startedAt = Date.now();
+      const initialLog = this.buffer.getWindow();
       try {
         return await withChildController(signal, (child) => this.runAttempt(attempt, child));
       } catch (error) {
@@ -93,8 +113,11 @@ export class LogSession {
         if (signal.aborted || !isRetryableProblem(problem)) throw error;
         if (this.snapshot.status !== 'stalled') this.publish({ status: 'reconnecting', problem });
       }
-      const delayMs = INITIAL_RETRY_DELAY_MS * 2 ** this.failureCount++;
-      await this.sleep(Math.min(delayMs, MAX_RETRY_DELAY_MS));
+      const wasHealthy =
+        this.buffer.getWindow() !== initialLog || Date.now() - startedAt > MAX_RETRY_DELAY_MS;
+      if (wasHealthy) delayMs = INITIAL_RETRY_DELAY_MS;
+      await this.sleep(delayMs);
+      delayMs = Math.min(2 * delayMs, MAX_RETRY_DELAY_MS);
     }
   }
 
@@ -107,6 +130,7 @@ export class LogSession {
       controller.abort();
     }, STALL_TIMEOUT_MS);
 
+    this.attemptController = controller;
     restartStallTimer();
     try {
       return await attempt({
@@ -118,7 +142,6 @@ export class LogSession {
           if (this.snapshot.status !== 'stalled') this.markLive();
         },
         onData: () => {
-          this.failureCount = 0;
           restartStallTimer();
           this.markLive();
         },
@@ -134,10 +157,13 @@ export class LogSession {
 
   private publishLines(): void {
     if (this.publishTimer !== null || this.controller.signal.aborted) return;
+    const batchSize = getEndIndex(this.buffer.getWindow()) - getEndIndex(this.snapshot.log);
+    const intervalMs =
+      batchSize > BURST_LINE_COUNT ? BURST_PUBLISH_INTERVAL_MS : PUBLISH_INTERVAL_MS;
     this.publish({});
     this.publishTimer = setTimeout(() => {
       this.publishTimer = null;
       if (this.buffer.getWindow() !== this.snapshot.log) this.publishLines();
-    }, PUBLISH_INTERVAL_MS);
+    }, intervalMs);
   }
 }

@@ -9,6 +9,7 @@ import { describeSlaBreach } from '../alerts/events';
 import { formatDuration, formatRelativeTime } from '../format';
 import { describeRunOutcome } from '../run-outcome';
 import { isFailedState } from '../run-state';
+import { getPrediction, listActiveFires } from '../schedule/prediction';
 
 /** For example `21:05` today, and `Sat 9 Jan, 21:05` on another day. */
 export function formatShortTime(timestamp: number, now: number): string {
@@ -71,11 +72,21 @@ function describeDueTime(label: string, timestamp: number, now: number): string 
     : `${label} due ${relativeTime}`;
 }
 
+/** The daemon reports no next run while a job is running. */
+function predictNextRun(job: Job, now: number): number | null {
+  const prediction = job.isRunning ? getPrediction(job) : null;
+  return prediction && (listActiveFires(prediction, { after: now, limit: 1 })[0] ?? null);
+}
+
 export function describeNextRun(job: Job, now: number): string {
   if (!job.isEnabled) return 'Not scheduled';
   if (job.pause) return describePause(job.pause.until, now);
   if (job.retry?.nextAt) return describeDueTime('Retry', job.retry.nextAt, now);
-  return job.nextRunAt === null ? 'No next run' : describeDueTime('Next run', job.nextRunAt, now);
+
+  const nextRunAt = job.nextRunAt ?? predictNextRun(job, now);
+  if (nextRunAt === null) return job.isRunning ? 'Next run not known yet' : 'No next run';
+  const nextRun = describeDueTime('Next run', nextRunAt, now);
+  return job.ownerPeerName === null ? nextRun : `${nextRun} on ${job.ownerPeerName}`;
 }
 
 /** The next run and the last duration. */

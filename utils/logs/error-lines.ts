@@ -2,6 +2,9 @@ import type { LogLine } from '@/types/log';
 
 import { getPlainText } from './log-line';
 import { removeTimestamps } from './timestamps';
+import { formatCount } from '../format';
+
+const EXCERPT_LINE_COUNT = 6;
 
 const ERROR_PATTERN =
   /(?:errors?|exception)\b|\b(?:err|fatal|critical|panic|traceback|fail(?:ed|ures?)?|denied|refused|killed|timed out|not found|no such|no space left|cannot|could not|unable to|segmentation fault)\b/i;
@@ -16,7 +19,7 @@ function hasErrorText(line: LogLine): boolean {
   return ERROR_PATTERN.test(text) && ERROR_PATTERN.test(text.replace(ZERO_COUNT_PATTERN, ''));
 }
 
-export function hasOutput(line: LogLine): boolean {
+function hasOutput(line: LogLine): boolean {
   return line.stream !== 'notice' && getPlainText(line).trim() !== '';
 }
 
@@ -37,4 +40,20 @@ export function getLastErrorText(lines: readonly LogLine[]): string | null {
   const candidates = stderrLines.length > 0 ? stderrLines : outputLines;
   const line = candidates.findLast(hasErrorText) ?? candidates.at(-1);
   return (line && removeTimestamps(getPlainText(line))) || null;
+}
+
+/** Returns the last lines, after the first error if none of them is an error. */
+export function selectExcerpt(lines: readonly LogLine[]): LogLine[] {
+  const outputLines = lines.filter(hasOutput);
+  const lastLines = outputLines.slice(-EXCERPT_LINE_COUNT);
+  const errorIndex = findFirstErrorIndex(outputLines);
+  const errorLine = outputLines[errorIndex];
+  const omittedCount = outputLines.length - lastLines.length - errorIndex - 1;
+  if (!errorLine || omittedCount < 0 || lastLines.some(hasErrorText)) return lastLines;
+  if (omittedCount === 0) return [errorLine, ...lastLines];
+  return [
+    errorLine,
+    { stream: 'notice', text: formatCount(omittedCount, 'more line') },
+    ...lastLines,
+  ];
 }
