@@ -12,6 +12,7 @@ import { useClockValue } from '@/hooks/use-now';
 import type { Job } from '@/types/job';
 import type { Run } from '@/types/run';
 import { describeSlaBreach } from '@/utils/alerts/events';
+import { formatDuration } from '@/utils/format';
 import { JOB_STATUS_ORDER } from '@/utils/job-status';
 import { hasStatus } from '@/utils/jobs/board';
 import {
@@ -44,6 +45,15 @@ function describeRetry({ attempt, maxAttempts }: NonNullable<Job['retry']>): str
   return maxAttempts === null ? `On retry ${attempt}` : `On retry ${attempt} of ${maxAttempts}`;
 }
 
+function describeLastRun(run: Run, headline: string): string {
+  const outcome = describeOutcomeWithNode(run);
+  if (outcome === headline) return describeRunResult(run);
+  return compact([
+    `Last run: ${outcome}`,
+    run.durationMs !== null && formatDuration(run.durationMs),
+  ]).join(' · ');
+}
+
 interface JobStatusCardProps {
   serverId: string;
   job: Job;
@@ -59,10 +69,7 @@ export function JobStatusCard({ serverId, job, run }: JobStatusCardProps) {
   ]);
   const headline = describeJobHeadline(job, run);
   const breachTexts = job.slaBreaches.map(describeSlaBreach).filter((text) => text !== headline);
-  const outcome = run && describeOutcomeWithNode(run);
-  const runText =
-    run &&
-    compact([outcome !== headline && `Last run: ${outcome}`, describeRunResult(run)]).join(' · ');
+  const runText = run && describeLastRun(run, headline);
 
   return (
     <Card testID="job-status" className="gap-2 pt-2">

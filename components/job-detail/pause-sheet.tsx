@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
@@ -33,8 +34,10 @@ export function PauseSheet({ isOpen, serverId, onPause, onClose }: PauseSheetPro
   const [note, setNote] = useState('');
 
   function submitPause(durationMs: number): void {
+    Keyboard.dismiss();
     onClose();
     onPause({ durationSeconds: durationMs / SECOND_MS, note: note.trim() });
+    setNote('');
   }
 
   return (

@@ -6,6 +6,8 @@ import type { Run } from '@/types/run';
 import type { Server } from '@/types/server';
 import { getRunRoute } from '@/utils/run-route';
 
+const PAIR_ACTION = { label: 'Pair a server', onPress: () => router.push('/pair/scan') };
+
 interface PeerLogNoticeProps {
   server: Server;
   jobName: string;
@@ -25,7 +27,7 @@ export function PeerLogNotice({ server, jobName, peerName, run }: PeerLogNoticeP
         icon="git-network-outline"
         title={title}
         message={`Only the node that ran a job has its log. Pair ${peerName} to read it here.`}
-        action={{ label: 'Pair a server', onPress: () => router.push('/pair/scan') }}
+        action={server.isDemo ? undefined : PAIR_ACTION}
       />
     );
   }

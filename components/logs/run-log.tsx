@@ -1,3 +1,4 @@
+import { attemptAsync } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -11,6 +12,7 @@ import { useServices } from '@/contexts/services-context';
 import { useLogSession } from '@/hooks/use-log-session';
 import { useShareRun } from '@/hooks/use-share-run';
 import { findRunLog, findSuccessLog, useKeptLogs } from '@/store/kept-logs-store';
+import { captureBaselineLog } from '@/sync/kept-logs/capture-baseline';
 import { followRunLog } from '@/sync/logs/follow-run-log';
 import { pollServer } from '@/sync/polling/poll-server';
 import type { Run } from '@/types/run';
@@ -45,7 +47,9 @@ export function RunLog({ server, jobName, finishedRun }: RunLogProps) {
   const shareRun = useShareRun(server.name, jobName);
   const snapshot = useLogSession(server, async (session) => {
     await followRunLog(session, server.id, jobName, finishedRun);
-    if (finishedRun === null) await pollServer(services, server.id);
+    if (finishedRun === null) return pollServer(services, server.id);
+    // Without a baseline only the Changes tab is missing, so its failure is not the log's.
+    await attemptAsync(() => captureBaselineLog(services, server, jobName, finishedRun));
   });
 
   const run = finishedRun ?? snapshot.run;

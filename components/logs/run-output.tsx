@@ -34,6 +34,9 @@ export function RunOutput({ server, jobName, run, snapshot, keptLog }: RunOutput
         fetchOlderLines(getDaemonClient(services, server), socketPath, beforeIndex)
     : undefined;
 
+  const isReplaying = snapshot.status === 'live' && run?.state !== 'running';
+  const streamStatus = isReplaying ? 'connecting' : snapshot.status;
+
   if (snapshot.log.lines.length > 0) {
     return (
       <LogViewer
@@ -41,7 +44,7 @@ export function RunOutput({ server, jobName, run, snapshot, keptLog }: RunOutput
         hasFailed={hasFailed}
         fetchOlderLines={fetchPage}
         log={snapshot.log}
-        status={snapshot.status}
+        status={streamStatus}
       />
     );
   }
@@ -49,9 +52,7 @@ export function RunOutput({ server, jobName, run, snapshot, keptLog }: RunOutput
     const status = keptLog.source === 'push' ? 'pushed' : 'kept';
     return <LogViewer key={status} hasFailed={hasFailed} log={keptLog} status={status} />;
   }
-  const isLoading =
-    snapshot.status === 'connecting' || (snapshot.status === 'live' && run?.state !== 'running');
-  if (isLoading) return <LoadingState label="Loading the log…" />;
+  if (streamStatus === 'connecting') return <LoadingState label="Loading the log…" />;
   return (
     <ScrollBody>
       <ConnectionBanner server={server} />

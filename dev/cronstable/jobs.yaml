@@ -42,3 +42,13 @@ jobs:
   - name: 'reports/100% 日本語'
     schedule: '0 3 1 1 * 2099'
     command: echo "deprecated flag" >&2
+
+  # Each instance takes the next number, and exits with it once the file stop-<number> exists.
+  - name: overlapping
+    schedule: '0 3 1 1 * 2099'
+    command: |
+      echo >> instances
+      number=$(( $(wc -l < instances) ))
+      echo "instance $number"
+      for attempt in $(seq 600); do [ -e "stop-$number" ] && break; sleep 0.1; done
+      exit "$number"

@@ -20,7 +20,7 @@ function getOwnerConfirmation(action: JobAction, job: Job, nodeName: string): Ac
     cancel: { verb: 'Cancel', effect: `Only a run there is stopped. One on ${owner} goes on.` },
     pause: {
       verb: 'Pause',
-      effect: `${owner} keeps running it unless the nodes share their state.`,
+      effect: `Unless the nodes share their state, ${owner} keeps running it.`,
     },
     resume: {
       verb: 'Resume',

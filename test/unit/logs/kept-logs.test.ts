@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { MAX_KEPT_TOTAL_LENGTH } from '@/constants/log-limits';
 import { findRunLog, findSuccessLog, getKeptLogs, keepRunLog } from '@/store/kept-logs-store';
+import { captureBaselineLog } from '@/sync/kept-logs/capture-baseline';
 import { captureFailureLogs, startLogCapture } from '@/sync/kept-logs/capture-logs';
 import { getKeptErrorLine } from '@/sync/kept-logs/error-line';
 import { keepPushedRunLog } from '@/sync/kept-logs/pushed-logs';
@@ -85,6 +86,15 @@ test('keeps the first success after a failure, and no later one', async () => {
 
   expect(findSuccessLog(getKeptLogs(server.id), JOB, run).lines[0].text).toBe('recovered');
   expect(getKeptLogs(server.id).size).toBe(2);
+});
+
+test('keeps the success before a failure from a daemon that serves earlier logs', async () => {
+  daemon.updateJob(JOB, { hasExtras: true });
+  daemon.finishRun(JOB, { lines: ['healthy'] });
+  const run = await pollFailure(['boom']);
+  await captureBaselineLog(services, server, JOB, run);
+
+  expect(findSuccessLog(getKeptLogs(server.id), JOB, run).lines[0].text).toBe('healthy');
 });
 
 test('finds a pushed tail by the polled run, whose end time differs', async () => {
