@@ -161,6 +161,11 @@ function collectStartEvidence(evidence: TriggerEvidence): StartEvidence | null {
   };
 }
 
+function describeReportedSource(job: Job, detail: string): string {
+  if (detail === '' || detail !== job.cron) return detail;
+  return `${describeExpression(job.resolvedCron)} (${job.timezone ?? 'server time'})`;
+}
+
 /** Returns the reported trigger, or else the one that the evidence supports. */
 export function explainJobRun(evidence: TriggerEvidence): Trigger {
   const start = collectStartEvidence(evidence);
@@ -172,7 +177,7 @@ export function explainJobRun(evidence: TriggerEvidence): Trigger {
     const lines = [
       kind === 'unknown' && `The server calls it “${reportedTrigger.kind}”.`,
       isFromPhone && (kind === 'manual' || kind === 'api') && PHONE_SOURCE,
-      kind === 'schedule' ? describeExpression(reportedTrigger.detail) : reportedTrigger.detail,
+      describeReportedSource(evidence.job, reportedTrigger.detail),
     ];
     const source = lines.filter(Boolean).join('\n') || 'The server names no source.';
     return { kind, isReported: true, source };
