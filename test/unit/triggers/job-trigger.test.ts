@@ -44,11 +44,11 @@ function fetchRecordedLaunches(recordingName) {
 }
 
 describe('on recorded data', () => {
-  test('retries follow a start by API', async () => {
+  test('retries follow a failed @reboot run', async () => {
     const runs = await fetchRuns(createRecordedClient('runs-retry-exhausted'), 'retry-exhausted');
     const records = await fetchRecordedLaunches('state-records-retries');
 
-    expect(listKinds(runs, { records })).toEqual(['manual_or_api', 'retry', 'retry']);
+    expect(listKinds(runs, { records, cron: '@reboot' })).toEqual(['startup', 'retry', 'retry']);
   });
 
   test('catch-up runs follow scheduled ones', async () => {

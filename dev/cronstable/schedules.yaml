@@ -1,0 +1,23 @@
+# Schedules that cover the dialect, for comparing the app's next fire with the daemon's.
+jobs:
+  - { name: office-hours, command: 'true', schedule: '*/15 9-17 * * 1-5', timezone: Europe/Berlin }
+  - { name: uneven-step, command: 'true', schedule: '*/7 * * * *', timezone: Australia/Lord_Howe }
+  - { name: six-fields, command: 'true', schedule: '0 */5 * * * *', timezone: Asia/Kathmandu }
+  - { name: seconds, command: 'true', schedule: '15,45 10 * * * * *' }
+  - { name: future-year, command: 'true', schedule: '0 12 L 2 * 2088/4' }
+  - { name: friday-13th, command: 'true', schedule: '0 0 13 * 5', timezone: America/New_York }
+  - { name: month-end, command: 'true', schedule: '30 23 L-3,LW * *', timezone: Pacific/Chatham }
+  - { name: nearest-weekday, command: 'true', schedule: '0 9 15W * ?', timezone: Pacific/Apia }
+  - { name: third-friday, command: 'true', schedule: '0 9 ? * FRI#3', timezone: Asia/Tokyo }
+  - { name: weekend, command: 'true', schedule: '5/15 8 * * 6-0', timezone: America/St_Johns }
+  - { name: odd-weekdays, command: 'true', schedule: '0 7 * * 1/2' }
+  - { name: skipped-time, command: 'true', schedule: '30 2 * 3 L0', timezone: Europe/Berlin }
+  - { name: repeated-time, command: 'true', schedule: '30 1 * 11 0#1', timezone: America/Chicago }
+  - { name: skipped-midnight, command: 'true', schedule: '0 0 2-8 9 0', timezone: America/Santiago }
+  - { name: nickname, command: 'true', schedule: '@monthly', timezone: Africa/Cairo }
+  - { name: hashed, command: 'true', schedule: 'H H(2-5) H * *' }
+  - { name: hashed-step, command: 'true', schedule: 'H H/20 H(8-18)/4 * H H *' }
+  - { name: never, command: 'true', schedule: '0 0 30 2 *' }
+  - { name: object-form, command: 'true', schedule: { minute: '20', dayOfWeek: mon-fri } }
+  - { name: local-time, command: 'true', schedule: '0 9 * * *', utc: false }
+  - { name: on-start, command: 'true', schedule: '@reboot' }
