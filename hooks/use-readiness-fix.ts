@@ -10,7 +10,7 @@ import { postToast } from '@/store/toast-store';
 import { repairRegistration } from '@/sync/push/registrations';
 import { sendTestAlert } from '@/sync/push/test-alert';
 import type { ReadinessFix } from '@/utils/readiness/check';
-import { getRepairingRoute } from '@/utils/routes';
+import { getRepairingRoute, getServerSettingsRoute } from '@/utils/routes';
 
 import { useAsyncAction } from './use-async-action';
 import { OS_SETTINGS_QUERY_KEY } from './use-phone-state';
@@ -27,6 +27,8 @@ async function applyFix(services: AppServices, fix: ReadinessFix): Promise<unkno
       return router.push('/settings/relay');
     case 'open_paywall':
       return router.push('/paywall');
+    case 'open_server_settings':
+      return router.push(getServerSettingsRoute(fix.serverId));
     case 'enable_push':
       return updateServer(fix.serverId, { pushEnabled: true });
     case 'register_again':

@@ -4,11 +4,18 @@ import { useAlertsStore } from '@/store/alerts-store';
 import { useConnectionsStore } from '@/store/connections-store';
 import { useJobsStore } from '@/store/jobs-store';
 import {
+  useJobPagingStore,
+  usePhonePagingStore,
+  useServerPagingStore,
+} from '@/store/paging-settings-store';
+import {
   INITIAL_PUSH_REGISTRATION,
   usePushRegistrationsStore,
 } from '@/store/push-registrations-store';
 import { useServers } from '@/store/servers-store';
+import { combineHolds } from '@/utils/paging/holds';
 import { getWorstStatus } from '@/utils/readiness/check';
+import { checkHolds } from '@/utils/readiness/holds-check';
 import { getPhoneChecks } from '@/utils/readiness/phone-checks';
 import { getServerChecks } from '@/utils/readiness/server-checks';
 import { findUnpushedAlerts, isPushOverdue } from '@/utils/readiness/unpushed-alerts';
@@ -22,21 +29,25 @@ const CLOCK_RESOLUTION_MS = 5 * SECOND_MS;
 export type Readiness = NonNullable<ReturnType<typeof useReadiness>>;
 
 /** A hook of its own, so that the scan of the inbox does not repeat with each poll and clock tick. */
-function useServerRegistrations() {
+function useServerInputs() {
   const registrations = usePushRegistrationsStore();
   const alerts = useAlertsStore();
+  const phoneQuietHours = usePhonePagingStore((paging) => paging.quietHours);
+  const serverPagings = useServerPagingStore();
+  const jobPagings = useJobPagingStore();
   return useServers().map((server) => {
     const registration = registrations[server.id] ?? INITIAL_PUSH_REGISTRATION;
     const serverAlerts = server.pushEnabled ? alerts[server.id]?.values() : undefined;
     const unpushedAlerts = findUnpushedAlerts(serverAlerts ?? [], registration.pushExpectedSince);
-    return { server, registration, unpushedAlerts };
+    const holds = combineHolds(phoneQuietHours, serverPagings[server.id], undefined);
+    return { server, registration, unpushedAlerts, holds, jobPagings: jobPagings[server.id] };
   });
 }
 
 /** Checks every link between a failing job and a notification. Null for the first moments. */
 export function useReadiness() {
   const phone = usePhoneState();
-  const serverRegistrations = useServerRegistrations();
+  const serverInputs = useServerInputs();
   const connections = useConnectionsStore();
   const jobs = useJobsStore();
   const now = useNow(CLOCK_RESOLUTION_MS);
@@ -44,9 +55,8 @@ export function useReadiness() {
 
   const isRelayDelivering =
     phone.socketState === 'open' && phone.quota !== null && !isQuotaExhausted(phone.quota);
-  const servers = serverRegistrations.map(({ server, registration, unpushedAlerts }) => ({
-    server,
-    checks: getServerChecks({
+  const servers = serverInputs.map(({ server, registration, unpushedAlerts, ...holds }) => {
+    const pushChecks = getServerChecks({
       server,
       registration,
       relayUrl: phone.relayUrl,
@@ -55,12 +65,17 @@ export function useReadiness() {
         (alert) => isRelayDelivering && isPushOverdue(alert, jobs[server.id], now),
       ),
       now,
-    }),
-  }));
+    });
+    const holdsCheck = checkHolds(server.id, holds, now);
+    return {
+      server,
+      checks: holdsCheck ? [...pushChecks, { id: 'holds', ...holdsCheck }] : pushChecks,
+      isPushWorking:
+        isRelayDelivering && ['passed', 'unknown'].includes(getWorstStatus(pushChecks)),
+    };
+  });
   const phoneChecks = getPhoneChecks(phone);
-  const pollingServers = servers.filter(
-    ({ checks }) => !isRelayDelivering || ['failed', 'warning'].includes(getWorstStatus(checks)),
-  );
+  const pollingServers = servers.filter(({ isPushWorking }) => !isPushWorking);
 
   return {
     status: getWorstStatus([...phoneChecks, ...servers.flatMap(({ checks }) => checks)]),
@@ -68,7 +83,7 @@ export function useReadiness() {
     servers,
     delays: getWorstDelays({
       phone,
-      isPushWorking: isRelayDelivering && pollingServers.length === 0,
+      isPushWorking: pollingServers.length === 0,
       longestPollSeconds: Math.max(0, ...pollingServers.map(({ server }) => server.pollSeconds)),
     }),
   };

@@ -1,19 +1,12 @@
-import { setStringAsync } from 'expo-clipboard';
 import { ScrollView, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { useAsyncAction } from '@/hooks/use-async-action';
-import { postToast } from '@/store/toast-store';
-
-async function copyConfig(text: string): Promise<void> {
-  await setStringAsync(text);
-  postToast('Config copied');
-}
+import { useCopyText } from '@/hooks/use-copy-text';
 
 /** YAML depends on its indentation, so long lines scroll and never wrap. */
 export function ConfigSnippet({ text }: { text: string }) {
-  const copy = useAsyncAction(copyConfig);
+  const copyText = useCopyText('Config copied');
   return (
     <View className="rounded-lg bg-bar">
       <ScrollView horizontal tabIndex={0} indicatorStyle="white" contentContainerClassName="p-3">
@@ -22,7 +15,7 @@ export function ConfigSnippet({ text }: { text: string }) {
         </Text>
       </ScrollView>
       <View className="absolute right-0 top-0">
-        <IconButton icon="copy-outline" label="Copy config" onPress={() => copy.run(text)} />
+        <IconButton icon="copy-outline" label="Copy config" onPress={() => copyText(text)} />
       </View>
     </View>
   );

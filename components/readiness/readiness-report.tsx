@@ -1,6 +1,5 @@
 import { sortBy } from 'es-toolkit';
 
-import { MuteBanner } from '@/components/mute/mute-banner';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import type { Readiness } from '@/hooks/use-readiness';
@@ -22,7 +21,6 @@ export function ReadinessReport({ readiness }: { readiness: Readiness }) {
   return (
     <>
       <VerdictCard status={status} />
-      <MuteBanner />
       {sortBy(groups, [({ checks }) => getWorstStatus(checks) !== 'failed']).map((group) => (
         <Section key={group.key} title={group.title}>
           <RowGroup>

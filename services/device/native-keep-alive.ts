@@ -30,7 +30,7 @@ async function startForegroundService(): Promise<void> {
     android: {
       channelId: CHANNEL_ID,
       asForegroundService: true,
-      ongoing: true,
+      onlyAlertOnce: true,
       // The expo-notifications config plugin generates this drawable.
       smallIcon: 'notification_icon',
       color: COLORS.accent,

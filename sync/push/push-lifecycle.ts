@@ -3,10 +3,9 @@ import { attemptAsync } from 'es-toolkit';
 import type { AppServices } from '@/services/app-services';
 import { useConnectionsStore } from '@/store/connections-store';
 import { useEntitlementStore } from '@/store/entitlement-store';
-import { getPushServers } from '@/store/push-registrations-store';
 import { useRelaySettingsStore } from '@/store/relay-settings-store';
 import { useRelayStatusStore } from '@/store/relay-status-store';
-import { useServersStore } from '@/store/servers-store';
+import { getServer, useServersStore } from '@/store/servers-store';
 
 import { getDeviceIdentity } from '../device-identity';
 import { seedDemoPushState } from './demo-push';
@@ -19,16 +18,14 @@ export function registerPushHandlers(services: AppServices): void {
   services.keepAlive.registerTask();
 }
 
-/** Returns a function that asks for notification permission, once, when push is first on. */
-function createPermissionPrompt({ notifications, lifecycle }: AppServices) {
-  let hasPrompted = false;
-  return async function promptForPermission(): Promise<void> {
-    if (hasPrompted || !lifecycle.isForeground() || getPushServers().length === 0) return;
-    hasPrompted = true;
-    if ((await notifications.getPermission()) === 'undetermined') {
-      await notifications.requestPermission();
-    }
-  };
+/** Pairing asks for notification permission itself, so this covers only a later switch. */
+function requestPermissionOnPushEnabled({ notifications }: AppServices): () => void {
+  return useServersStore.subscribe((_, previousState) => {
+    const wasTurnedOn = previousState.servers.some(
+      ({ id, pushEnabled, isDemo }) => !isDemo && !pushEnabled && getServer(id)?.pushEnabled,
+    );
+    if (wasTurnedOn) void attemptAsync(() => notifications.requestPermission());
+  });
 }
 
 /** Calls `listener` when the relay or a daemon answers after a failure. Returns the removers. */
@@ -49,13 +46,11 @@ function addRecoveryListener(listener: () => void): (() => void)[] {
 export function startPush(services: AppServices): () => void {
   const connection = createPushConnection(services);
   const scheduler = createRegistrationScheduler(services);
-  const promptForPermission = createPermissionPrompt(services);
 
   function applySettings(): void {
     seedDemoPushState();
     scheduler.checkNow();
     void connection.update();
-    void promptForPermission();
   }
 
   const removers = [
@@ -73,6 +68,7 @@ export function startPush(services: AppServices): () => void {
       connection.disconnect();
       applySettings();
     }),
+    requestPermissionOnPushEnabled(services),
     ...addRecoveryListener(scheduler.retryNow),
     scheduler.stop,
     connection.stop,

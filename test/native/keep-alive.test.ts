@@ -9,6 +9,7 @@ const isAndroid = Platform.OS === 'android';
 
 // Only the native module is replaced, so the library's own validation of the arguments runs.
 const nativeModule = {
+  getConstants: () => ({ ANDROID_API_LEVEL: 35 }),
   createChannel: jest.fn(async () => {}),
   displayNotification: jest.fn(async () => {}),
   stopForegroundService: jest.fn(async () => {}),

@@ -6,7 +6,12 @@ export type FixAction =
   | 'open_paywall';
 
 export type ServerFixAction =
-  'enable_push' | 'register_again' | 'pair_again' | 'confirm_hooks' | 'send_test';
+  | 'open_server_settings'
+  | 'enable_push'
+  | 'register_again'
+  | 'pair_again'
+  | 'confirm_hooks'
+  | 'send_test';
 
 export type ReadinessFix = { label: string } & (
   { action: FixAction } | { action: ServerFixAction; serverId: string }

@@ -8,9 +8,8 @@ import { formatDuration, formatRelativeTime } from '../format';
 import type { CheckResult, ReadinessCheck } from './check';
 import { checkRegistration } from './registration-check';
 import type { UnpushedAlert } from './unpushed-alerts';
+import { formatShortList } from '../incidents/incident-text';
 import { formatHookConfig, formatRelayConfig } from '../push/daemon-config';
-
-const MAX_LISTED_NAMES = 3;
 
 export interface ServerPushState {
   server: Server;
@@ -56,11 +55,7 @@ function checkHooks({ server, overdueAlerts }: ServerPushState): CheckResult {
       detail: 'Nightjar compares what polling finds with what was pushed.',
     };
   }
-  const names = uniq(overdueAlerts.map(({ name }) => name));
-  const unlistedCount = names.length - MAX_LISTED_NAMES;
-  const nameList =
-    names.slice(0, MAX_LISTED_NAMES).join(', ') +
-    (unlistedCount > 0 ? ` and ${unlistedCount} more` : '');
+  const nameList = formatShortList(uniq(overdueAlerts.map(({ name }) => name)));
   return {
     status: 'failed',
     title: 'The server’s push hooks are off',

@@ -2,8 +2,11 @@ import { MINUTE_MS } from '@/constants/time';
 import { INITIAL_PUSH_REGISTRATION } from '@/store/push-registrations-store';
 import { buildAlert, buildJob, buildRun, buildServer } from '@/test/support/builders';
 import { createGateEvent, createRunFailedEvent, createSlaEvent } from '@/utils/alerts/events';
+import { INDEFINITE_MUTE, NO_HOLDS } from '@/utils/paging/holds';
+import { DEFAULT_QUIET_HOURS } from '@/utils/paging/quiet-hours';
 import { formatQuotaReset, getCurrentQuota } from '@/utils/push/quota';
 import { getWorstStatus } from '@/utils/readiness/check';
+import { checkHolds } from '@/utils/readiness/holds-check';
 import { getPhoneChecks, type PhoneState } from '@/utils/readiness/phone-checks';
 import { getServerChecks } from '@/utils/readiness/server-checks';
 import { findUnpushedAlerts, isPushOverdue } from '@/utils/readiness/unpushed-alerts';
@@ -97,6 +100,19 @@ test('the quota starts again at the turn of the month', () => {
   const exhaustedQuota = { ...QUOTA, month: '2026-12', count: 500 };
   expect(formatQuotaReset(exhaustedQuota)).toBe('1 January');
   expect(getCurrentQuota(exhaustedQuota, '2027-01')).toEqual({ ...QUOTA, count: 0 });
+});
+
+test.each([
+  [{}, {}, undefined],
+  [{ mutedUntil: NOW - 1 }, {}, undefined],
+  [{ mutedUntil: INDEFINITE_MUTE }, {}, 'Muted until you turn it off'],
+  [{ quietHours: { ...DEFAULT_QUIET_HOURS, isEnabled: true } }, {}, 'Quiet hours hold alerts back'],
+  [{}, { mutedUntil: NOW + 1 }, '1 job muted or in quiet hours'],
+  [{}, { mutedUntil: NOW + 1, isCritical: true }, undefined],
+])('server holds %j and job holds %j warn with %s', (serverHolds, jobHolds, expectedTitle) => {
+  const holds = { ...NO_HOLDS, ...serverHolds };
+  const jobPagings = new Map([['backup', { ...NO_HOLDS, isCritical: false, ...jobHolds }]]);
+  expect(checkHolds('server-1', { holds, jobPagings }, NOW)?.title).toBe(expectedTitle);
 });
 
 describe('hooks that are off', () => {
