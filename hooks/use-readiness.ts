@@ -61,9 +61,9 @@ export function useReadiness() {
       registration,
       relayUrl: phone.relayUrl,
       pairLinkBase: connections[server.id]?.access?.pairLinkBase ?? null,
-      overdueAlerts: unpushedAlerts.filter(
-        (alert) => isRelayDelivering && isPushOverdue(alert, jobs[server.id], now),
-      ),
+      overdueAlerts: isRelayDelivering
+        ? unpushedAlerts.filter((alert) => isPushOverdue(alert, jobs[server.id], now))
+        : null,
       now,
     });
     const holdsCheck = checkHolds(server.id, holds, now);

@@ -14,6 +14,7 @@ export function PushSwitchRow(props: { isOn: boolean; onChange: (isOn: boolean) 
     useRelayUrl() === null ? 'Needs a relay: set one in Settings.' : 'End-to-end encrypted.';
   return (
     <SwitchRow
+      icon="notifications-outline"
       title="Push alerts"
       subtitle={`${relayNote} ${PLATFORM_NOTES[platform]}`}
       {...props}

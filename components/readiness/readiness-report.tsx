@@ -24,7 +24,7 @@ export function ReadinessReport({ readiness }: { readiness: Readiness }) {
       {sortBy(groups, [({ checks }) => getWorstStatus(checks) !== 'failed']).map((group) => (
         <Section key={group.key} title={group.title}>
           <RowGroup>
-            {group.checks.map((check) => (
+            {sortBy(group.checks, [(check) => check.status !== 'failed']).map((check) => (
               <CheckRow key={check.id} check={check} />
             ))}
           </RowGroup>

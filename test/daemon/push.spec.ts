@@ -1,6 +1,7 @@
 import { parse } from 'yaml';
 
 import { requestDaemon } from '@/test/support/daemon-request';
+import { getAlertRows } from '@/test/support/inbox';
 import { getButton, getVisibleText, openTab } from '@/test/support/navigation';
 import {
   pressNotificationButton,
@@ -50,10 +51,14 @@ test('a failure, a breach, a failed workflow and a gate each arrive once through
   await waitForNotification(page, 'Already decided');
 
   await openTab(page, 'Alerts');
-  await expect(page.getByTestId('alert-row')).toHaveCount(4, { timeout: BREACH_TIMEOUT_MS });
-  for (const hasText of ['send-invoices', 'import-orders failed', 'deploy-site', 'running long']) {
-    await expect(page.getByTestId('alert-row').filter({ hasText })).toHaveCount(1);
+  await expect(getAlertRows(page)).toHaveCount(4, { timeout: BREACH_TIMEOUT_MS });
+  for (const text of ['send-invoices', 'import-orders failed', 'deploy-site', 'running long']) {
+    await expect(getAlertRows(page, text)).toHaveCount(1);
   }
+  await waitForNotification(page, 'nightly-backup is running long');
+  const history = await page.evaluate(() => globalThis.nightjar.notifications.getHistory());
+  const soundedTitles = history.filter(({ hasSound }) => hasSound).map(({ title }) => title);
+  expect(soundedTitles).toEqual([...new Set(soundedTitles)]);
   // The fifth push is the failure of the task, which adds no row.
   await openTab(page, 'Settings');
   await expect(page.getByTestId('alert-usage')).toContainText('5 of 500');

@@ -1,7 +1,7 @@
 import { RELAY_PATHS } from '@/protocol/constants';
 
 /** The sections of the daemon's config that can send a push. */
-const PUSH_HOOKS = ['onFailure', 'notify', 'onLate'] as const;
+export const PUSH_HOOKS = ['onFailure', 'notify', 'onLate'] as const;
 
 export type PushHook = (typeof PUSH_HOOKS)[number];
 

@@ -22,7 +22,7 @@ function describeState(
       return {
         status: 'passed',
         title: 'This phone is registered',
-        detail: `The server holds this phone’s key, ${device?.fingerprint}.`,
+        detail: `Key ${device?.fingerprint} matches the server’s copy.`,
       };
     case 'revoked':
       return {

@@ -17,7 +17,8 @@ export interface ServerPushState {
   relayUrl: string | null;
   /** The origin of the relay that the daemon posts to, followed by `/pair`. It is never dialed. */
   pairLinkBase: string | null;
-  overdueAlerts: UnpushedAlert[];
+  /** Null while the relay delivers nothing, because a missing push then proves nothing. */
+  overdueAlerts: UnpushedAlert[] | null;
   now: number;
 }
 
@@ -47,7 +48,7 @@ function checkDestination(state: ServerPushState, relayUrl: string): CheckResult
   };
 }
 
-function checkHooks({ server, overdueAlerts }: ServerPushState): CheckResult {
+function checkHooks(server: Server, overdueAlerts: UnpushedAlert[]): CheckResult {
   if (overdueAlerts.length === 0) {
     return {
       status: 'passed',
@@ -103,14 +104,16 @@ function describeTestResult(result: TestAlertResult | null, now: number): CheckR
 }
 
 export function getServerChecks(state: ServerPushState): ReadinessCheck[] {
-  const { server, registration, relayUrl, now } = state;
+  const { server, registration, relayUrl, overdueAlerts, now } = state;
   const checks = [{ id: 'registration', ...checkRegistration(server, registration, relayUrl) }];
   if (!server.pushEnabled || registration.state !== 'registered' || relayUrl === null)
     return checks;
 
   const destination = checkDestination(state, relayUrl);
   checks.push({ id: 'destination', ...destination });
-  if (destination.status === 'passed') checks.push({ id: 'hooks', ...checkHooks(state) });
+  if (destination.status === 'passed' && overdueAlerts !== null) {
+    checks.push({ id: 'hooks', ...checkHooks(server, overdueAlerts) });
+  }
   checks.push({
     id: 'test',
     ...describeTestResult(registration.lastTest, now),

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import type { Alert } from '@/types/alert';
 import type { Job } from '@/types/job';
 
-import type { PushHook } from '../push/daemon-config';
+import { PUSH_HOOKS, type PushHook } from '../push/daemon-config';
 
 /** A poll can find an event moments before its push arrives. */
 const DELIVERY_GRACE_MS = 10 * SECOND_MS;
@@ -35,24 +35,27 @@ function getAlertOrigin(alert: Alert): Pick<UnpushedAlert, 'hook' | 'name'> | nu
 
 /** Returns each job's and workflow's latest alert after `since`, if only a poll reported it. */
 export function findUnpushedAlerts(alerts: Iterable<Alert>, since: number): UnpushedAlert[] {
-  const latestByOrigin = new Map<string, Omit<UnpushedAlert, 'overdueAt'>>();
+  const latestAlerts: Record<PushHook, Map<string, Alert>> = {
+    onFailure: new Map(),
+    onLate: new Map(),
+    notify: new Map(),
+  };
   let mayBeHeld = false;
   for (const alert of alerts) {
     const origin = alert.occurredAt > since ? getAlertOrigin(alert) : null;
     if (!origin) continue;
     mayBeHeld ||= origin.hook !== 'notify' && alert.sources.includes('push');
-    const key = `${origin.hook}:${origin.name}`;
-    if (alert.occurredAt > (latestByOrigin.get(key)?.alert.occurredAt ?? 0)) {
-      latestByOrigin.set(key, { ...origin, alert });
+    const alertsByName = latestAlerts[origin.hook];
+    if (alert.occurredAt > (alertsByName.get(origin.name)?.occurredAt ?? 0)) {
+      alertsByName.set(origin.name, alert);
     }
   }
-  return [...latestByOrigin.values()]
-    .filter(({ alert }) => !alert.sources.includes('push'))
-    .map((entry) => {
-      const graceMs =
-        mayBeHeld && entry.hook !== 'notify' ? HELD_DELIVERY_GRACE_MS : DELIVERY_GRACE_MS;
-      return { ...entry, overdueAt: entry.alert.receivedAt + graceMs };
-    });
+  return PUSH_HOOKS.flatMap((hook) => {
+    const graceMs = mayBeHeld && hook !== 'notify' ? HELD_DELIVERY_GRACE_MS : DELIVERY_GRACE_MS;
+    return [...latestAlerts[hook]]
+      .filter(([, alert]) => !alert.sources.includes('push'))
+      .map(([name, alert]) => ({ alert, hook, name, overdueAt: alert.receivedAt + graceMs }));
+  });
 }
 
 /** False while the push may still arrive, and for a breach that only the phone works out. */

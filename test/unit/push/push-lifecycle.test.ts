@@ -1,5 +1,6 @@
 import { createMemoryRelay } from '@/dev/stand-ins/memory-relay';
 import { MEMORY_RELAY_URL } from '@/dev/stand-ins/memory-stand-ins';
+import { createRelayChannel } from '@/services/push/relay-channel';
 import { useAlertQuotaStore } from '@/store/alert-quota-store';
 import { getAlerts } from '@/store/alerts-store';
 import { useEntitlementStore } from '@/store/entitlement-store';
@@ -93,6 +94,22 @@ test('a slow relay ends with the handles of the latest switch position', async (
 
   expect(services.relay.handleIds).toEqual([server.id]);
   expect(getPushRegistration(server.id).state).toBe('registered');
+});
+
+test('alerts arrive by request while a proxy blocks the socket', async () => {
+  const { services, daemon, push, server } = await createRegisteredHarness();
+  // The fake daemon refuses the upgrade, as such a proxy does.
+  const { onAlert } = createRelayChannel({
+    transport: services.transport,
+    relayUrl: daemon.url,
+    credential: 'unused',
+  });
+  services.createPushChannel = () => ({ ...services.relay.createPushChannel(), onAlert });
+  addCleanup(startPush(services));
+  await push.sendAlert({ kind: 'test', name: 'test' });
+
+  await waitUntil(() => services.relay.backlog.length === 0);
+  expect(getAlerts(server.id)).toMatchObject([{ title: 'Test alert' }]);
 });
 
 test('on Android, a push in the background notifies and polls', async () => {

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@/constants/time';
 import { getAlerts } from '@/store/alerts-store';
+import { getKeptLogs, getTaskSubject, selectSubjectLogs } from '@/store/kept-logs-store';
 import { flushRecords } from '@/store/persistence/records';
 import { decideGate } from '@/sync/gates/decide-gate';
 import { pollServer } from '@/sync/polling/poll-server';
@@ -8,7 +9,13 @@ import { createPushHarness, createRegisteredHarness } from '@/test/support/push-
 import { reloadStores } from '@/test/support/test-services';
 import { waitUntil } from '@/test/support/wait-until';
 
-const TASK_FAILURE = { kind: 'failure', name: 'deploy.build', schedule: '@reboot', exit_code: 1 };
+const TASK_FAILURE = {
+  kind: 'failure',
+  name: 'deploy.build',
+  schedule: '@reboot',
+  run_id: 'run-1',
+  log_tail: ['no such column'],
+};
 
 const EVENT_TRIGGERS = {
   run_failed: (daemon) => daemon.failRun('backup-db'),
@@ -139,13 +146,16 @@ describe.each([
   ['after the first poll', createRegisteredHarness],
   ['before the first poll', createPushHarness],
 ])('%s', (_timing, createHarness) => {
-  test('a workflow task’s failure adds no row', async () => {
+  test('a workflow task’s failure adds no row, and its log tail is kept', async () => {
     const { services, push, server, deliverAlerts } = await createHarness();
     await syncPushRegistrations(services);
     await push.sendAlert(TASK_FAILURE);
     await deliverAlerts();
 
     expect(getAlerts(server.id)).toEqual([]);
+    expect(
+      selectSubjectLogs(getKeptLogs(server.id), getTaskSubject('deploy.build', 'run-1')),
+    ).toHaveLength(1);
     expect(services.relay.backlog).toEqual([]);
   });
 
