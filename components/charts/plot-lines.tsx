@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { type DataSet, LineChart } from 'react-native-gifted-charts';
 
-import { COLORS } from '@/constants/theme';
+import { COLORS, type ColorToken } from '@/constants/theme';
 import type { Chart } from '@/types/chart';
-import { splitLine } from '@/utils/charts/points';
+import { type LinePoint, splitLine } from '@/utils/charts/points';
 
 import { AXIS_HEIGHT, getPlotX, getPlotY, PLOT_INSET } from './plot-geometry';
 import { PointMarker } from './point-marker';
@@ -17,8 +17,13 @@ interface PlotLinesProps {
   width: number;
 }
 
+interface Segment {
+  color: ColorToken;
+  points: (LinePoint & { x: number })[];
+}
+
 /** The first line is last in the result, so that it is drawn on top. */
-function listSegments({ chart, width }: PlotLinesProps) {
+function listSegments({ chart, width }: PlotLinesProps): Segment[] {
   return chart.lines
     .flatMap(({ color }, lineIndex) =>
       splitLine(chart.points, lineIndex).map((segment) => ({
@@ -29,13 +34,21 @@ function listSegments({ chart, width }: PlotLinesProps) {
     .reverse();
 }
 
+/** The library places a point by its distance from the previous one, so an undrawn point leads. */
+function createDataSet({ color, points }: Segment): DataSet {
+  const data = [{ x: 0, value: 0 }, ...points].map(({ x, value }, index) => ({
+    value,
+    spacing: (points[index]?.x ?? x + PLOT_INSET) - x,
+    labelComponent: () => null,
+  }));
+  return { color: COLORS[color], data, startIndex: 1 };
+}
+
 /** Each stretch between gaps is its own data set, because the library fills in missing values. */
 export const PlotLines = memo(function PlotLines(props: PlotLinesProps) {
   const { chart, axisMaximum, width } = props;
   const segments = listSegments(props);
-  const dataSets = segments
-    .filter(({ points }) => points.length > 1)
-    .map(({ color, points }): DataSet => ({ color: COLORS[color], data: points }));
+  const dataSets = segments.filter(({ points }) => points.length > 1).map(createDataSet);
   const markedSegments = segments.filter(
     ({ points }) => chart.resolution === 'day' || points.length === 1,
   );
@@ -48,10 +61,6 @@ export const PlotLines = memo(function PlotLines(props: PlotLinesProps) {
           width={width}
           height={AXIS_HEIGHT}
           maxValue={axisMaximum}
-          xScale={1}
-          xOffset={0}
-          // The library sizes its canvas from the spacing, even when every point has an x.
-          spacing={width / Math.max(...dataSets.map(({ data }) => data.length))}
           initialSpacing={0}
           endSpacing={0}
           thickness={1.6}

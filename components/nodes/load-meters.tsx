@@ -44,10 +44,12 @@ function describeMemory({ memoryUsedBytes, memoryTotalBytes }: NodeLoad): string
 }
 
 export function LoadMeters({ load, isStale }: { load: NodeLoad | null; isStale: boolean }) {
+  // The daemon drops a lost peer's load after a few gossip rounds.
+  if (load === null && isStale) return null;
   if (load === null) {
     return (
       <Text variant="detail" color="muted">
-        {isStale ? 'No CPU or memory figures' : 'This node does not share its CPU and memory'}
+        This node does not share its CPU and memory
       </Text>
     );
   }

@@ -92,7 +92,7 @@ export function NodeCard(props: NodeCardProps) {
       </View>
       {node.state === 'never_seen' ? (
         <Text variant="detail" color="muted">
-          {`It has never answered ${cluster.selfName}. Check that it is running, and its address and certificate.`}
+          {`It has never answered ${cluster.selfName}. Check its address, its certificate and that it is running.`}
         </Text>
       ) : (
         <NodeFigures {...props} />

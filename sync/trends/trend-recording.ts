@@ -8,7 +8,7 @@ import {
 import { useJobsStore } from '@/store/jobs-store';
 import type { Job } from '@/types/job';
 import type { RunBatch } from '@/types/trend';
-import { createPollBatch } from '@/utils/trends/run-batches';
+import { appendPollBatch, createPollBatch } from '@/utils/trends/run-batches';
 
 /** A batch that is lost before its save leaves a day marked as partial, never miscounted. */
 const SAVE_INTERVAL_MS = MINUTE_MS;
@@ -29,7 +29,7 @@ function collectBatches(
     const batch = previousJob && previousJob !== job ? createPollBatch(previousJob, job) : null;
     if (batch === null) continue;
     recordedNames.add(job.name);
-    batches.set(job.name, [...(batches.get(job.name) ?? []), batch]);
+    batches.set(job.name, appendPollBatch(batches.get(job.name) ?? [], batch));
   }
 }
 

@@ -6,6 +6,7 @@ import { getClusterServerIds, getServerState } from '@/store/server-state';
 import { useServersStore } from '@/store/servers-store';
 import { isOnWidgets, useWidgetSelectionStore } from '@/store/widget-selection-store';
 import { useWorkflowOverviewsStore } from '@/store/workflow-overviews-store';
+import type { Alert } from '@/types/alert';
 import type { Server } from '@/types/server';
 import type { WidgetContent } from '@/types/widget';
 import { buildWidgetContent, createNoticeContent } from '@/utils/widgets/widget-content';
@@ -26,14 +27,9 @@ function readSource(server: Server): WidgetSource {
   const clusterServerIds = getClusterServerIds(server.id);
   const lastSeenAt = state.connection.lastSeenAt ?? 0;
   // A push reaches the phone even when the phone cannot reach the server.
-  const pushedAlerts = clusterServerIds
-    .flatMap(getAlerts)
-    .filter(
-      (alert) =>
-        alert.resolvedAt === null &&
-        alert.receivedAt >= lastSeenAt &&
-        !alert.sources.includes('poll'),
-    );
+  const isUnpolled = (alert: Alert) =>
+    alert.resolvedAt === null && alert.receivedAt >= lastSeenAt && !alert.sources.includes('poll');
+  const pushedAlerts = clusterServerIds.flatMap((id) => getAlerts(id).filter(isUnpolled));
   return {
     server,
     clusterKey: clusterServerIds[0] ?? server.id,

@@ -78,3 +78,17 @@ export function createPollBatch(previousJob: Job, job: Job): RunBatch | null {
   }
   return hasVerdict(lastRun) ? createSingleRunBatch(lastRun) : null;
 }
+
+/** Joins a poll's batch to the one that it continues, so that both cost one merge. */
+export function appendPollBatch(batches: RunBatch[], batch: RunBatch): RunBatch[] {
+  const lastBatch = batches.at(-1);
+  if (lastBatch?.range[1] !== batch.range[0]) return [...batches, batch];
+  if (lastBatch.untimedRuns.length + batch.untimedRuns.length > 0) return [...batches, batch];
+
+  // The first run of `batch` is the last run of `lastBatch`.
+  const runs = [...lastBatch.runs, ...batch.runs.slice(1)];
+  return [
+    ...batches.slice(0, -1),
+    { range: [lastBatch.range[0], batch.range[1]], runs, untimedRuns: [] },
+  ];
+}

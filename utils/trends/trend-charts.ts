@@ -10,6 +10,9 @@ import { formatCount, formatDuration } from '../format';
 import { findDay, getDayStart } from './daily-totals';
 import { getMedianDuration } from './duration-histogram';
 
+const TYPICAL_LINE = { label: 'Typical', color: 'link' } as const;
+const WORST_LINE = { label: 'Worst', color: 'warning' } as const;
+
 type RunCounts = Pick<DayTotals, 'succeededCount' | 'failedCount'>;
 
 /** One calendar day of the period. It has no totals if no run is known. */
@@ -69,6 +72,8 @@ function buildDurationChart(period: PeriodDay[]): Chart | null {
   const worstDay = maxBy(days, (day) => day.worstMs ?? 0);
   if (typicalMs === null || !worstDay) return null;
 
+  // With one run a day, the two lines coincide.
+  const hasDistinctWorstLine = days.some((day) => day.durations.length > 1);
   const worstText = formatDuration(worstDay.worstMs ?? 0);
   const points = buildPoints(period, ({ durations, worstMs }) => ({
     values: [getMedianDuration(durations), worstMs],
@@ -78,10 +83,7 @@ function buildDurationChart(period: PeriodDay[]): Chart | null {
     title: 'Duration',
     unit: 'duration',
     resolution: 'day',
-    lines: [
-      { label: 'Typical', color: 'link' },
-      { label: 'Worst', color: 'warning' },
-    ],
+    lines: hasDistinctWorstLine ? [TYPICAL_LINE, WORST_LINE] : [TYPICAL_LINE],
     points,
     figure: formatDuration(typicalMs),
     caption: `Typical · worst ${worstText}`,

@@ -33,6 +33,8 @@ const KIND_PROPERTIES: Record<ItemKind, { label: string; tone: StatusTone; group
   running: { label: 'Running', tone: 'info', group: 'running' },
 };
 
+const SERVER_KINDS: ItemKind[] = ['no_contact', 'no_quorum', 'node_lost'];
+
 interface SourcedItem {
   item: WidgetItem;
   source: WidgetSource;
@@ -62,12 +64,10 @@ function selectWorstItems(items: SourcedItem[]): SourcedItem[] {
 
 function createRow({ item, source: { server } }: SourcedItem, hasManyServers: boolean): WidgetRow {
   const { label, tone } = KIND_PROPERTIES[item.kind];
-  return {
-    name: item.name,
-    detail: hasManyServers && item.name !== server.name ? `${label} · ${server.name}` : label,
-    tone,
-    url: createLink(getItemRoute(item, server.id)),
-  };
+  const url = createLink(getItemRoute(item, server.id));
+  if (SERVER_KINDS.includes(item.kind)) return { name: label, detail: server.name, tone, url };
+  const detail = hasManyServers ? `${label} · ${server.name}` : label;
+  return { name: item.name, detail, tone, url };
 }
 
 function createCount(label: string, tone: StatusTone, count = 0): WidgetCount {

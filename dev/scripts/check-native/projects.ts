@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 
+import widgetNames from '@/constants/widget-names.json';
+
 import { runExpo } from './run-expo';
 
 const PREBUILD_INPUTS = [
@@ -18,6 +20,8 @@ const PREBUILD_INPUTS = [
 const ANDROID_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const INFO_PLIST = 'ios/Nightjar/Info.plist';
 const ENTITLEMENTS = 'ios/Nightjar/Nightjar.entitlements';
+const XCODE_PROJECT = 'ios/Nightjar.xcodeproj/project.pbxproj';
+const WIDGET_TARGET = 'ios/ExpoWidgetsTarget';
 
 // Prebuild runs in a copy, so that it leaves a developer's own ios/ and android/ unchanged.
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'nightjar-prebuild-'));
@@ -78,10 +82,51 @@ describe('prebuilt projects', () => {
     assert.doesNotMatch(readProjectFile(ENTITLEMENTS), /aps-environment/);
   });
 
+  it('iOS builds the widget in both sizes', () => {
+    assert.match(
+      readProjectFile(`${WIDGET_TARGET}/${widgetNames.ios}.swift`),
+      /supportedFamilies\(\[\.systemSmall, \.systemMedium\]\)/,
+    );
+    assert.ok(readProjectFile(XCODE_PROJECT).includes(`${widgetNames.ios}.swift in `));
+  });
+
+  it('iOS shares one app group between the app and its widget', () => {
+    for (const filePath of [ENTITLEMENTS, `${WIDGET_TARGET}/ExpoWidgetsTarget.entitlements`]) {
+      assert.deepEqual(listCaptures(filePath, /<string>(group\.[\w.]+)</g), [
+        'group.app.nightjar.oncall',
+      ]);
+    }
+  });
+
+  for (const widgetName of [widgetNames.androidSmall, widgetNames.androidMedium]) {
+    it(`Android has the ${widgetName} widget and updates it every 30 minutes`, () => {
+      assert.ok(
+        readProjectFile(ANDROID_MANIFEST).includes(
+          `<receiver android:name=".widget.${widgetName}"`,
+        ),
+      );
+      assert.match(
+        readProjectFile(
+          `android/app/src/main/res/xml/widgetprovider_${widgetName.toLowerCase()}.xml`,
+        ),
+        /android:updatePeriodMillis="1800000"/,
+      );
+    });
+  }
+
   it('Android adds only the permissions that the app uses', () => {
     assert.deepEqual(
       listCaptures(ANDROID_MANIFEST, /<uses-permission android:name="[\w.]+\.(\w+)"\/>/g),
-      ['CAMERA', 'INTERNET', 'READ_CALENDAR', 'VIBRATE', 'WRITE_CALENDAR'],
+      [
+        'CAMERA',
+        'FOREGROUND_SERVICE',
+        'FOREGROUND_SERVICE_SPECIAL_USE',
+        'INTERNET',
+        'READ_CALENDAR',
+        'SCHEDULE_EXACT_ALARM',
+        'VIBRATE',
+        'WRITE_CALENDAR',
+      ],
     );
   });
 
