@@ -58,6 +58,8 @@ export const PlotLines = memo(function PlotLines(props: PlotLinesProps) {
       {dataSets.length > 0 && (
         <LineChart
           dataSet={dataSets}
+          // The library recomputes its paths when `data` changes, but not when `dataSet` does.
+          data={dataSets[0]?.data}
           width={width}
           height={AXIS_HEIGHT}
           maxValue={axisMaximum}
@@ -68,6 +70,8 @@ export const PlotLines = memo(function PlotLines(props: PlotLinesProps) {
           yAxisLabelWidth={0}
           yAxisThickness={0}
           xAxisThickness={0}
+          // The library runs its entrance timers even when the chart is not animated.
+          animationDuration={0}
           hideAxesAndRules
           hideDataPoints
           disableScroll
