@@ -1,7 +1,7 @@
 import { DAY_MS } from '@/constants/time';
 import { expect, test } from '@/test/support/fake-daemon-test';
 import { openJob } from '@/test/support/job-navigation';
-import { getButton, getVisibleText, openTab } from '@/test/support/navigation';
+import { getButton, getVisibleText, openServer, openTab } from '@/test/support/navigation';
 import { pairServer } from '@/test/support/pairing';
 import { getNextTimes, openTriggerCard, setMaxRuntime } from '@/test/support/schedule-navigation';
 
@@ -67,4 +67,14 @@ test('a run shows the trigger that the daemon reports', async ({ page, daemon })
   await expect(await openTriggerCard(page)).toContainText(
     /Reported by the server.*DependencyAfter backup-db/,
   );
+});
+
+test('a workflow run shows its trigger', async ({ page, daemon }) => {
+  daemon.triggerWorkflow('deploy');
+  await pairServer(page, daemon, { pollSeconds: 30 });
+  await openServer(page, { segment: 'Workflows' });
+
+  await page.getByTestId('workflow-run-row').first().click();
+
+  await expect(page.getByTestId('trigger-card')).toContainText('Manual or API start');
 });
