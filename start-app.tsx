@@ -8,7 +8,7 @@ import { ServicesContext } from '@/contexts/services-context';
 import type { AppServices } from '@/services/app-services';
 import { startSync } from '@/sync/start-sync';
 
-const routeContext = require.context('./app', true, /\.tsx?$/);
+import { routeContext } from './route-context';
 
 /** Starts the background work and registers the root component. `overlay` renders above the app. */
 export function startApp(services: AppServices, overlay?: ReactNode): void {
