@@ -33,6 +33,10 @@ jest.mock('expo-crypto', () => {
 });
 jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null, setItemAsync: jest.fn() }));
 
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getLastNotificationResponse: () => null,
+}));
 jest.mock('expo-notifications/build/TopicSubscriptionModule', () => ({}));
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
