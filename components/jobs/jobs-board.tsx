@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/connection/connection-banner';
 import { IconButton } from '@/components/ui/icon-button';
+import { ListActivity } from '@/components/ui/list-activity';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
@@ -80,32 +81,34 @@ export function JobsBoard({ server }: { server: Server }) {
           onPress={() => setIsFilterSheetOpen(true)}
         />
       </View>
-      <FlashList
-        ref={listRef}
-        testID="jobs-list"
-        data={matches}
-        keyExtractor={({ job }) => job.name}
-        renderItem={({ item }) => <JobRow serverId={server.id} entry={item} />}
-        ListHeaderComponent={
-          <View className="gap-2 px-4 py-1.5">
-            <ConnectionBanner server={server} />
-            {isNarrowed && (
-              <Text aria-live="polite" variant="footnote" color="muted">
-                {[formatCount(matches.length, 'match', 'matches'), ...filterLabels].join(' · ')}
-              </Text>
-            )}
-          </View>
-        }
-        ListEmptyComponent={
-          <EmptyBoard serverId={server.id} hasJobs={entries.length > 0} onShowAll={showAllJobs} />
-        }
-        refreshControl={<PullToRefresh onRefresh={() => pollServer(services, server.id)} />}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        drawDistance={DRAW_DISTANCE}
-        indicatorStyle="white"
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      />
+      <ListActivity>
+        <FlashList
+          ref={listRef}
+          testID="jobs-list"
+          data={matches}
+          keyExtractor={({ job }) => job.name}
+          renderItem={({ item }) => <JobRow serverId={server.id} entry={item} />}
+          ListHeaderComponent={
+            <View className="gap-2 px-4 py-1.5">
+              <ConnectionBanner server={server} />
+              {isNarrowed && (
+                <Text aria-live="polite" variant="footnote" color="muted">
+                  {[formatCount(matches.length, 'match', 'matches'), ...filterLabels].join(' · ')}
+                </Text>
+              )}
+            </View>
+          }
+          ListEmptyComponent={
+            <EmptyBoard serverId={server.id} hasJobs={entries.length > 0} onShowAll={showAllJobs} />
+          }
+          refreshControl={<PullToRefresh onRefresh={() => pollServer(services, server.id)} />}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+          drawDistance={DRAW_DISTANCE}
+          indicatorStyle="white"
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+        />
+      </ListActivity>
       <Sheet
         isOpen={isFilterSheetOpen}
         title="Filter jobs"

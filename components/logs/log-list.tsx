@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
+import { ListActivity } from '@/components/ui/list-activity';
 import type { LineFocus } from '@/hooks/use-log-view';
 import type { LogLine, LogWindow } from '@/types/log';
 
@@ -59,28 +60,30 @@ export function LogList(props: LogListProps) {
   }, [focus, firstIndex]);
 
   return (
-    <FlashList
-      ref={listRef}
-      testID="log-lines"
-      tabIndex={0}
-      data={lines}
-      // Keys are positions in the tail. While following, rows update in place and nothing scrolls.
-      // A pause prepends the earlier lines under new keys, so the visible rows stay where they are.
-      keyExtractor={(_, row) => String(row + keyOffset)}
-      renderItem={({ item, index }) => (
-        <LogLineRow line={item} searchPattern={searchPattern} isFocused={index === focusedRow} />
-      )}
-      ListHeaderComponent={firstIndex === log.firstIndex ? header : null}
-      drawDistance={isFollowing ? 20 : 400}
-      contentContainerStyle={CONTENT_STYLE}
-      indicatorStyle="white"
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-      onContentSizeChange={keepEndVisible}
-      onLayout={keepEndVisible}
-      onScroll={handleScroll}
-      onScrollBeginDrag={onScrollAway}
-    />
+    <ListActivity>
+      <FlashList
+        ref={listRef}
+        testID="log-lines"
+        tabIndex={0}
+        data={lines}
+        // Keys are positions in the tail. While following, rows update in place and nothing scrolls.
+        // A pause prepends the earlier lines under new keys, so the visible rows stay where they are.
+        keyExtractor={(_, row) => String(row + keyOffset)}
+        renderItem={({ item, index }) => (
+          <LogLineRow line={item} searchPattern={searchPattern} isFocused={index === focusedRow} />
+        )}
+        ListHeaderComponent={firstIndex === log.firstIndex ? header : null}
+        drawDistance={isFollowing ? 20 : 400}
+        contentContainerStyle={CONTENT_STYLE}
+        indicatorStyle="white"
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        onContentSizeChange={keepEndVisible}
+        onLayout={keepEndVisible}
+        onScroll={handleScroll}
+        onScrollBeginDrag={onScrollAway}
+      />
+    </ListActivity>
   );
 }

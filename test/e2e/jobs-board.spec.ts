@@ -39,7 +39,6 @@ test('with 5,000 jobs, few rows mount and an unchanged poll rewrites no job', as
   page,
   daemon,
 }) => {
-  test.slow();
   daemon.addJobs(5000);
   await pairServer(page, daemon, { pollSeconds: 3 });
   await openServer(page);
@@ -62,4 +61,23 @@ test('with 5,000 jobs, few rows mount and an unchanged poll rewrites no job', as
   await expect.poll(countPolls).toBeGreaterThan(countPolls() + 1);
   expect(entries).not.toEqual([]);
   expect(await readJobEntries()).toEqual(entries);
+});
+
+test('a board under Job Detail stays virtualized and keeps its scroll position', async ({
+  page,
+  daemon,
+}) => {
+  daemon.addJobs(300);
+  await pairServer(page, daemon);
+  await openServer(page);
+  await getJobRow(page, 'job-0000').hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(getJobRow(page, 'job-0000')).toBeHidden();
+  await getJobRow(page, 'job-0053').click();
+  daemon.finishRun('job-0053');
+  await expect(page.getByTestId('job-status')).toContainText('Succeeded');
+  expect(await page.getByTestId('job-row').count()).toBeLessThan(25);
+
+  await getButton(page, 'Back').click();
+  await expect(getJobRow(page, 'job-0053').filter({ hasText: 'Succeeded' })).toBeInViewport();
 });

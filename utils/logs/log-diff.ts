@@ -35,9 +35,14 @@ export function diffLogs(baselineLines: LogLine[], lines: LogLine[]): DiffRow[] 
   const changes = diffArrays(getOutputTexts(baselineLines), getOutputTexts(lines), {
     comparator: (first, second) => first.comparedText === second.comparedText,
   });
-  return changes.flatMap(({ added, removed, value }) => {
+  const rows: DiffRow[] = [];
+  // New lines explain a failure, so they come before the lines that they replace.
+  const removedRows: DiffRow[] = [];
+  for (const { added, removed, value } of changes) {
     const createRows = (kind: DiffRow['kind']) => value.map(({ text }) => ({ kind, text }));
-    if (added) return createRows('added');
-    return removed ? createRows('removed') : collapseUnchangedRows(createRows('unchanged'));
-  });
+    if (added) rows.push(...createRows('added'));
+    else if (removed) removedRows.push(...createRows('removed'));
+    else rows.push(...removedRows.splice(0), ...collapseUnchangedRows(createRows('unchanged')));
+  }
+  return [...rows, ...removedRows];
 }

@@ -131,8 +131,8 @@ describe('diffLogs', () => {
     const baseline = buildLines(['01:00:00 start', '01:00:05 done']);
     expect(diffLogs(baseline, buildLines(['02:00:00 start', '02:00:01 crash']))).toEqual([
       { kind: 'unchanged', text: '02:00:00 start' },
-      { kind: 'removed', text: '01:00:05 done' },
       { kind: 'added', text: '02:00:01 crash' },
+      { kind: 'removed', text: '01:00:05 done' },
     ]);
   });
 
