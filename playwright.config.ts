@@ -21,5 +21,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'daemon', testDir: 'test/daemon', timeout: 180_000 },
+    { name: 'screenshots', testDir: 'test/screenshots' },
   ],
 });

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { listSeriousViolations } from '@/test/support/accessibility';
 
 import { enablePush } from '@/dev/fake-daemon/push';
 import { getButton, getVisibleText, openDemo, openTab } from '@/test/support/navigation';
@@ -8,11 +8,6 @@ import { expect, openReadiness, pairWithPush, test } from '@/test/support/push-t
 
 function getVerdict(page, name) {
   return page.getByRole('heading', { name });
-}
-
-async function findSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
 }
 
 test('on-call 4: each broken link offers its fix, and a test alert shows its round trip', async ({
@@ -58,7 +53,7 @@ test('on-call 4: a failure that no push announced shows the hooks to add', async
   daemon.failRun('backup-db');
   await expect(hooksCheck).toContainText(/hooks are off.*backup-db/, { timeout: 45_000 });
   await expect(hooksCheck).toContainText(/onFailure:\s+report:\s+push:\s+enabled: true/);
-  expect(await findSeriousViolations(page)).toEqual([]);
+  expect(await listSeriousViolations(page)).toEqual([]);
 
   await getButton(page, 'I have added them').click();
   await expect(hooksCheck).toContainText('No push has gone missing');
@@ -87,6 +82,6 @@ test('the demo fills the push screens without contacting the relay', async ({ pa
   await openTab(page, 'Settings');
   await page.getByRole('button', { name: /^Relay/ }).click();
   await expect(getButton(page, 'Save')).toBeDisabled();
-  expect(await findSeriousViolations(page)).toEqual([]);
+  expect(await listSeriousViolations(page)).toEqual([]);
   expect(await relay.queryDatabase('SELECT * FROM devices')).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { listSeriousViolations } from '../support/accessibility';
 import { range } from 'es-toolkit';
 
 import { expect, test } from '../support/fake-daemon-test';
@@ -26,11 +26,6 @@ const PARAMETERS = [
   { name: 'batch_size', type: 'integer', default: 500, minimum: 1 },
   { name: 'ticket', type: 'string', required: true },
 ];
-
-async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-}
 
 test('an older run that awaits approval is listed first and can be approved', async ({
   page,

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { PLOT_INSET } from '@/components/charts/plot-geometry';
 
-const ON_TOP_SCREEN = ':visible:not([aria-hidden="true"] *)';
+import { filterVisible } from './navigation';
 
 export function getChart(page: Page, title: 'Duration' | 'Success rate' | 'CPU' | 'Memory') {
   const plot = page.getByRole('img', { name: new RegExp(`^${title} `) });
@@ -34,12 +34,11 @@ export async function dragChart(chart: Locator, fraction: number) {
 }
 
 export function getNodeCard(page: Page, nodeName: string) {
-  return page
-    .getByTestId('node-card')
-    .and(page.locator(ON_TOP_SCREEN))
-    .filter({ has: page.getByText(nodeName, { exact: true }) });
+  return filterVisible(page.getByTestId('node-card')).filter({
+    has: page.getByText(nodeName, { exact: true }),
+  });
 }
 
 export function getClusterSummary(page: Page) {
-  return page.getByTestId('cluster-summary').and(page.locator(ON_TOP_SCREEN));
+  return filterVisible(page.getByTestId('cluster-summary'));
 }

@@ -1,12 +1,16 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Screens lower in the stack stay in the DOM, so a plain text locator can match hidden copies. */
+/** Screens lower in the stack stay in the DOM, so a plain locator can match hidden copies. */
+export function filterVisible(locator: Locator) {
+  return locator.and(locator.page().locator(':visible:not([aria-hidden="true"] *)'));
+}
+
 export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).and(page.locator(':visible:not([aria-hidden="true"] *)'));
+  return filterVisible(page.getByText(text));
 }
 
 export function getServerCard(page: Page, serverName = '') {

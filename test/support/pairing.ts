@@ -2,12 +2,10 @@ import { expect, type Page } from '@playwright/test';
 
 import { DEFAULT_POLL_SECONDS } from '@/constants/limits';
 
-import { getButton, getServerCard, openTab } from './navigation';
+import { filterVisible, getButton, getServerCard, openTab } from './navigation';
 
 export function getField(page: Page, label: string) {
-  return page
-    .getByLabel(label, { exact: true })
-    .and(page.locator('input:visible:not([aria-hidden="true"] *)'));
+  return filterVisible(page.getByLabel(label, { exact: true }).and(page.locator('input')));
 }
 
 /** Opens manual entry, which the scanner shows because the test browser has no camera access. */
@@ -75,5 +73,5 @@ export function encodePairingFragment(payload: object) {
 }
 
 export function getConnectionBanner(page: Page) {
-  return page.locator('[data-testid="connection-banner"]:visible:not([aria-hidden="true"] *)');
+  return filterVisible(page.getByTestId('connection-banner'));
 }

@@ -1,22 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, openServer } from './navigation';
+import { filterVisible, getButton, openServer } from './navigation';
 import { pairServer } from './pairing';
 
-function getVisibleElements(page: Page, testId: string) {
-  return page.getByTestId(testId).and(page.locator(':visible:not([aria-hidden="true"] *)'));
-}
-
 export function getWorkflowRunRows(page: Page, text = '') {
-  return getVisibleElements(page, 'workflow-run-row').filter({ hasText: text });
+  return filterVisible(page.getByTestId('workflow-run-row')).filter({ hasText: text });
 }
 
 export function getTaskRows(page: Page, text = '') {
-  return getVisibleElements(page, 'task-row').filter({ hasText: text });
+  return filterVisible(page.getByTestId('task-row')).filter({ hasText: text });
 }
 
 export function getWorkflowRunStatus(page: Page) {
-  return getVisibleElements(page, 'workflow-run-status');
+  return filterVisible(page.getByTestId('workflow-run-status'));
 }
 
 export async function pairAndOpenWorkflows(page: Page, daemon, pairingOptions = {}) {
