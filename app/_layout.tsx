@@ -8,7 +8,7 @@ import { StartupGate } from '@/components/shell/startup-gate';
 
 export { CrashScreen as ErrorBoundary } from '@/components/ui/crash-screen';
 
-export default function RootLayout() {
+export default function AppLayout() {
   return (
     <AppFrame>
       <StartupGate>

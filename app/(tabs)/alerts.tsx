@@ -1,5 +1,5 @@
 import { AlertInbox } from '@/components/alerts/alert-inbox';
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { Screen } from '@/components/ui/screen';
 import { getAllAlerts, useUnreadAlertCount } from '@/store/alerts-store';
 import { markAlertsRead } from '@/sync/notifications/incident-actions';
@@ -10,7 +10,7 @@ export default function AlertsRoute() {
     <Screen
       title="Alerts"
       actions={
-        <IconButton
+        <IconOnlyButton
           icon="checkmark-done"
           label="Mark all as read"
           isDisabled={unreadCount === 0}

@@ -5,7 +5,7 @@ import { NeedsAttention } from '@/components/incidents/needs-attention';
 import { MuteBanner } from '@/components/mute/mute-banner';
 import { PushBanners } from '@/components/push/push-banners';
 import { StorageBanner } from '@/components/shell/storage-banner';
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Section } from '@/components/ui/section';
@@ -23,7 +23,11 @@ export default function FleetRoute() {
     <Screen
       title="Fleet"
       actions={
-        <IconButton icon="add" label="Pair a server" onPress={() => router.push('/pair/scan')} />
+        <IconOnlyButton
+          icon="add"
+          label="Pair a server"
+          onPress={() => router.push('/pair/scan')}
+        />
       }
     >
       <ScrollBody onRefresh={() => pollAllServers(services)}>

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { ReadinessReport } from '@/components/readiness/readiness-report';
 import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { LoadingState } from '@/components/ui/loading-state';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
@@ -23,7 +23,7 @@ export default function ReadinessRoute() {
       title="Will I be woken?"
       parentRoute="/settings"
       actions={
-        <IconButton
+        <IconOnlyButton
           icon="refresh"
           label="Check again"
           isDisabled={refresh.isPending}

@@ -1,5 +1,5 @@
-import { ConfigSnippet } from '@/components/push/config-snippet';
 import { RelayForm } from '@/components/push/relay-form';
+import { ConfigSnippet } from '@/components/ui/config-snippet';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Section } from '@/components/ui/section';

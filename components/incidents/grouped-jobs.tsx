@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { openAlert } from '@/components/alerts/open-alert';
 import { Button } from '@/components/ui/button';
 import { ConfirmationModal } from '@/components/ui/confirmation-modal';
+import { ExpandableRows } from '@/components/ui/expandable-rows';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useServices } from '@/contexts/services-context';
@@ -15,7 +16,6 @@ import { formatCount } from '@/utils/format';
 import { getAlertJobName } from '@/utils/incidents/collect-incidents';
 import { formatShortList, listJobNames } from '@/utils/incidents/incident-text';
 
-import { ExpandableRows } from './expandable-rows';
 import { RerunReport } from './rerun-report';
 
 interface GroupedJobsProps {

@@ -1,12 +1,11 @@
 import { openAlert } from '@/components/alerts/open-alert';
+import { ExpandableRows } from '@/components/ui/expandable-rows';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useAlertsStore } from '@/store/alerts-store';
 import type { Alert } from '@/types/alert';
 import { formatCount, formatExactTime } from '@/utils/format';
 import { listIncidentAlerts } from '@/utils/incidents/collect-incidents';
-
-import { ExpandableRows } from './expandable-rows';
 
 /** Every failure of the incident that `alert` belongs to. Renders nothing for a single failure. */
 export function IncidentHistory({ alert }: { alert: Alert }) {

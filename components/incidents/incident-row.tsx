@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { getAlertAppearance } from '@/components/alerts/alert-icon';
 import { openAlert } from '@/components/alerts/open-alert';
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { RelativeTime } from '@/components/ui/relative-time';
 import { SwipeRow } from '@/components/ui/swipe-row';
 import { Text } from '@/components/ui/text';
@@ -29,7 +29,7 @@ export function IncidentRow({ group }: { group: IncidentGroup }) {
         title={title}
         onPress={() => openAlert(latestAlert)}
         trailing={
-          <IconButton
+          <IconOnlyButton
             icon="ellipsis-horizontal"
             label={`Options for ${title}`}
             onPress={() => setIsSheetOpen(true)}

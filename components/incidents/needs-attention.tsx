@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { ExpandableRows } from '@/components/ui/expandable-rows';
 import { Section } from '@/components/ui/section';
 import { UNREACHABLE_FAILURE_COUNT } from '@/constants/limits';
 import { MINUTE_MS } from '@/constants/time';
@@ -11,7 +12,6 @@ import { useServers } from '@/store/servers-store';
 import { sortByUrgency } from '@/utils/incidents/attention';
 import { isGateIncident, isSilenceAlert } from '@/utils/incidents/collect-incidents';
 
-import { ExpandableRows } from './expandable-rows';
 import { IncidentRow } from './incident-row';
 import { LostContactRow } from './lost-contact-row';
 import { WaitingGateRow } from './waiting-gate-row';

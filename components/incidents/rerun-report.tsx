@@ -1,13 +1,12 @@
 import { partition } from 'es-toolkit';
 import { router } from 'expo-router';
 
+import { ExpandableRows } from '@/components/ui/expandable-rows';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import type { RerunResult } from '@/sync/incidents/rerun-jobs';
 import { formatCount } from '@/utils/format';
 import { getJobRoute } from '@/utils/routes';
-
-import { ExpandableRows } from './expandable-rows';
 
 const OUTCOME_ICONS: Record<RerunResult['outcome'], Pick<ListRowProps, 'icon' | 'iconColor'>> = {
   started: { icon: 'play-circle', iconColor: 'info' },

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useCopyText } from '@/hooks/use-copy-text';
@@ -13,7 +13,11 @@ export function JobCommand({ command }: { command: string }) {
         <Text selectable variant="code" className="flex-1 py-[13px]">
           {command.trim()}
         </Text>
-        <IconButton icon="copy-outline" label="Copy command" onPress={() => copyText(command)} />
+        <IconOnlyButton
+          icon="copy-outline"
+          label="Copy command"
+          onPress={() => copyText(command)}
+        />
       </View>
     </Section>
   );

@@ -3,7 +3,7 @@ import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/connection/connection-banner';
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { ListActivity } from '@/components/ui/list-activity';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { SearchField } from '@/components/ui/search-field';
@@ -74,7 +74,7 @@ export function JobsBoard({ server }: { server: Server }) {
           value={query}
           onChangeText={setQuery}
         />
-        <IconButton
+        <IconOnlyButton
           icon="options-outline"
           label="Filter jobs"
           isActive={filterLabels.length > 0}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
 import { useDaemonQuery } from '@/hooks/use-daemon-query';
@@ -59,7 +59,7 @@ function KeptExcerpt({ server, jobName, run }: FailureLogExcerptProps) {
         <Text role="heading" variant="detailStrong" color="muted" className="flex-1">
           Last log lines
         </Text>
-        <IconButton
+        <IconOnlyButton
           icon="share-outline"
           label="Share summary"
           onPress={() => shareRun(run, lines)}

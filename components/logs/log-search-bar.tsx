@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 
@@ -40,13 +40,13 @@ export function LogSearchBar({
         trailing={counter}
         onChangeText={onSearch}
       />
-      <IconButton
+      <IconOnlyButton
         icon="chevron-up"
         label="Previous match"
         isDisabled={!hasMatches}
         onPress={() => onStep(-1)}
       />
-      <IconButton
+      <IconOnlyButton
         icon="chevron-down"
         label="Next match"
         isDisabled={!hasMatches}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { Text } from '@/components/ui/text';
 import { MAX_LOG_LINES, REPLAY_LINE_COUNT } from '@/constants/log-limits';
 import { useCopyText } from '@/hooks/use-copy-text';
@@ -111,21 +111,21 @@ export function LogViewer({ log, status, hasFailed, fetchOlderLines }: LogViewer
           className="mr-auto shrink"
           onPress={view.focusFirstError}
         />
-        <IconButton
+        <IconOnlyButton
           icon="search"
           label={isSearchOpen ? 'Close search' : 'Search'}
           isActive={isSearchOpen}
           onPress={toggleSearch}
         />
-        <IconButton
+        <IconOnlyButton
           icon="copy-outline"
           label="Copy log"
           onPress={() => copyText(formatLogText(view.log.lines))}
         />
         {isGrowing && view.isFollowing ? (
-          <IconButton icon="pause" label="Pause log" onPress={view.pause} />
+          <IconOnlyButton icon="pause" label="Pause log" onPress={view.pause} />
         ) : (
-          <IconButton
+          <IconOnlyButton
             icon={isGrowing ? 'play' : 'arrow-down'}
             label={isGrowing ? 'Follow log' : 'Go to the end'}
             isDisabled={view.isFollowing}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ConnectionBanner } from '@/components/connection/connection-banner';
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -66,7 +66,7 @@ export function RunLog({ server, jobName, finishedRun }: RunLogProps) {
       parentRoute={getJobRoute(server.id, jobName)}
       actions={
         run && (
-          <IconButton
+          <IconOnlyButton
             icon="share-outline"
             label="Share summary"
             onPress={() => shareRun(run, lines)}

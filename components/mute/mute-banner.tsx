@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { ExpandableRows } from '@/components/incidents/expandable-rows';
 import { Button } from '@/components/ui/button';
+import { ExpandableRows } from '@/components/ui/expandable-rows';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { SECOND_MS } from '@/constants/time';

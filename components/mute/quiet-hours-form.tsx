@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 
-import { DiscardGuard } from '@/components/pairing/discard-guard';
+import { DiscardGuard } from '@/components/forms/discard-guard';
 import { Button } from '@/components/ui/button';
 import { ChoiceRow } from '@/components/ui/choice-row';
 import { RowGroup } from '@/components/ui/list-row';

@@ -1,6 +1,6 @@
 import { ChartCard } from '@/components/charts/chart-card';
 import { EmptyChartCard } from '@/components/charts/empty-chart-card';
-import { ConfigSnippet } from '@/components/push/config-snippet';
+import { ConfigSnippet } from '@/components/ui/config-snippet';
 import { QueryContent } from '@/components/ui/query-content';
 import { Section } from '@/components/ui/section';
 import { SECOND_MS } from '@/constants/time';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { MeterBar } from '@/components/charts/meter-bar';
+import { MeterBar } from '@/components/ui/meter-bar';
 import { Text } from '@/components/ui/text';
 import type { ColorToken } from '@/constants/theme';
 import type { NodeLoad } from '@/types/cluster';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 
+import { FormField } from '@/components/forms/form-field';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import type { AddressFormInput } from '@/utils/pairing-forms';
 import { hasSameOrigin, readServerAddress } from '@/utils/server-address';
 
 import { CertificateRows, FingerprintRow } from './certificate-rows';
-import { FormField } from './form-field';
 import { HeaderFields } from './header-fields';
 import { TRANSPORT_APPEARANCES } from './transport-appearances';
 

@@ -1,12 +1,11 @@
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { FormField } from '@/components/forms/form-field';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import type { AddressFormInput } from '@/utils/pairing-forms';
-
-import { FormField } from './form-field';
 
 export function HeaderFields() {
   const { control } = useFormContext<AddressFormInput>();

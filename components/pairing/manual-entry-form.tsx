@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
+import { DiscardGuard } from '@/components/forms/discard-guard';
+import { FormField } from '@/components/forms/form-field';
 import { Button } from '@/components/ui/button';
 import { openPairConfirm } from '@/hooks/use-pairing';
 import type { Server } from '@/types/server';
 import type { NearbyServer } from '@/utils/nearby-servers';
 import { manualEntrySchema } from '@/utils/pairing-forms';
 
-import { DiscardGuard } from './discard-guard';
-import { FormField } from './form-field';
 import { NearbyServers } from './nearby-servers';
 import { PasteLinkButton } from './paste-link-button';
 

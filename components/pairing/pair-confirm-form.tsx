@@ -1,6 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useController, useForm, useFormState } from 'react-hook-form';
 
+import { DiscardGuard } from '@/components/forms/discard-guard';
+import { FormField } from '@/components/forms/form-field';
+import { FormLoader } from '@/components/forms/form-loader';
 import { PushSwitchRow } from '@/components/push/push-switch-row';
 import { RowGroup } from '@/components/ui/list-row';
 import { ScrollBody } from '@/components/ui/scroll-body';
@@ -16,9 +19,6 @@ import {
 } from '@/utils/pairing-forms';
 
 import { AddressFields } from './address-fields';
-import { DiscardGuard } from './discard-guard';
-import { FormField } from './form-field';
-import { FormLoader } from './form-loader';
 import { SaveBar } from './save-bar';
 
 function getRepairAction(draft: PairingDraft, { address }: PairingFormValues) {

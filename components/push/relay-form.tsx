@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { DiscardGuard } from '@/components/pairing/discard-guard';
-import { FormField } from '@/components/pairing/form-field';
+import { DiscardGuard } from '@/components/forms/discard-guard';
+import { FormField } from '@/components/forms/form-field';
 import { Button } from '@/components/ui/button';
 import { useServices } from '@/contexts/services-context';
 import { useAsyncAction } from '@/hooks/use-async-action';

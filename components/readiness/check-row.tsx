@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { ConfigSnippet } from '@/components/push/config-snippet';
 import { Button } from '@/components/ui/button';
+import { ConfigSnippet } from '@/components/ui/config-snippet';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useReadinessFix } from '@/hooks/use-readiness-fix';

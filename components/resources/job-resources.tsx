@@ -2,7 +2,7 @@ import { uniqWith } from 'es-toolkit';
 import { useState } from 'react';
 
 import { EmptyChartCard } from '@/components/charts/empty-chart-card';
-import { ConfigSnippet } from '@/components/push/config-snippet';
+import { ConfigSnippet } from '@/components/ui/config-snippet';
 import { QueryContent } from '@/components/ui/query-content';
 import { Section } from '@/components/ui/section';
 import { useIsInContact } from '@/hooks/use-is-in-contact';

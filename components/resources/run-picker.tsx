@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
 import type { RunTimes } from '@/utils/resource-runs';
@@ -19,7 +19,7 @@ export function RunPicker({ runs, run, isCurrent, onChange }: RunPickerProps) {
   const runIndex = runs.indexOf(run);
   return (
     <View testID="run-picker" className="flex-row items-center rounded-lg border border-line">
-      <IconButton
+      <IconOnlyButton
         icon="chevron-back"
         label="Chart the previous run"
         isDisabled={runIndex === 0}
@@ -31,7 +31,7 @@ export function RunPicker({ runs, run, isCurrent, onChange }: RunPickerProps) {
           {run.startedAt === null ? 'Latest run' : format(run.startedAt, 'd MMM, HH:mm:ss')}
         </Text>
       </View>
-      <IconButton
+      <IconOnlyButton
         icon="chevron-forward"
         label="Chart the next run"
         isDisabled={runIndex === runs.length - 1}

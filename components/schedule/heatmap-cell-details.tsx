@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { HOUR_MS } from '@/constants/time';
 import { formatWallClock, formatWallDate } from '@/utils/cron/wall-time';
@@ -9,7 +10,6 @@ import type { Heatmap } from '@/utils/schedule/heatmap';
 import { getCellRange, HOURS_PER_DAY, wrapCell } from '@/utils/schedule/week-grid';
 
 import { PagedList } from './paged-list';
-import { Stepper } from './stepper';
 
 interface HeatmapCellDetailsProps {
   heatmap: Heatmap;

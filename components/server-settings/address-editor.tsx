@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 
+import { DiscardGuard } from '@/components/forms/discard-guard';
+import { FormLoader } from '@/components/forms/form-loader';
 import { AddressFields } from '@/components/pairing/address-fields';
-import { DiscardGuard } from '@/components/pairing/discard-guard';
-import { FormLoader } from '@/components/pairing/form-loader';
 import { SaveBar } from '@/components/pairing/save-bar';
 import { Button } from '@/components/ui/button';
 import { ConfirmationModal } from '@/components/ui/confirmation-modal';

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useFormState } from 'react-hook-form';
 
-import { DiscardGuard } from '@/components/pairing/discard-guard';
-import { FormField } from '@/components/pairing/form-field';
+import { DiscardGuard } from '@/components/forms/discard-guard';
+import { FormField } from '@/components/forms/form-field';
 import { Button } from '@/components/ui/button';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { updateServer } from '@/store/servers-store';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { JobsBoard } from '@/components/jobs/jobs-board';
 import { NodeList } from '@/components/nodes/node-list';
 import { ScheduleTools } from '@/components/schedule/schedule-tools';
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { WorkflowRunList } from '@/components/workflows/workflow-run-list';
@@ -30,7 +30,7 @@ export function ServerOverview({ server, segment }: { server: Server; segment: S
       title={server.name}
       parentRoute="/"
       actions={
-        <IconButton
+        <IconOnlyButton
           icon="settings-outline"
           label="Server settings"
           onPress={() => router.push(getServerSettingsRoute(server.id))}

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useUnreadAlertCount } from '@/store/alerts-store';
 
-const TABS = [
+const TAB_BAR_ITEMS = [
   { routeName: 'index', label: 'Fleet', icon: 'server' },
   { routeName: 'alerts', label: 'Alerts', icon: 'notifications' },
   { routeName: 'settings', label: 'Settings', icon: 'settings' },
@@ -23,7 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       className="flex-row justify-center bg-bar"
       style={{ paddingBottom: insets.bottom }}
     >
-      {TABS.map(({ routeName, label, icon }) => {
+      {TAB_BAR_ITEMS.map(({ routeName, label, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const badgeCount = routeName === 'alerts' ? unreadCount : 0;
         const color = isSelected ? 'card' : 'muted';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { MeterBar } from '@/components/charts/meter-bar';
 import { Card } from '@/components/ui/card';
+import { MeterBar } from '@/components/ui/meter-bar';
 import { Text } from '@/components/ui/text';
 import { SECOND_MS } from '@/constants/time';
 import { useIsInContact } from '@/hooks/use-is-in-contact';

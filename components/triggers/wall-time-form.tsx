@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
-import { Stepper } from '@/components/schedule/stepper';
 import { Button } from '@/components/ui/button';
+import { Stepper } from '@/components/ui/stepper';
 import { TextField } from '@/components/ui/text-field';
 import { DAY_MS } from '@/constants/time';
 import { formatWallClock, formatWallDate } from '@/utils/cron/wall-time';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from './icon-button';
+import { IconOnlyButton } from './icon-only-button';
 import { Text } from './text';
 
 interface ScreenProps {
@@ -33,7 +33,11 @@ export function Screen({ title, subtitle, parentRoute, actions, children }: Scre
         className={`min-h-[60px] flex-row items-center gap-1 pr-2 ${parentRoute ? 'pl-1' : 'pl-4'}`}
       >
         {parentRoute && (
-          <IconButton icon="chevron-back" label="Back" onPress={() => navigateBack(parentRoute)} />
+          <IconOnlyButton
+            icon="chevron-back"
+            label="Back"
+            onPress={() => navigateBack(parentRoute)}
+          />
         )}
         <View className="flex-1 py-1">
           <Text

@@ -1,4 +1,4 @@
-import { IconButton } from './icon-button';
+import { IconOnlyButton } from './icon-only-button';
 import { TextField, type TextFieldProps } from './text-field';
 
 interface SearchFieldProps extends TextFieldProps {
@@ -16,7 +16,7 @@ export function SearchField(props: SearchFieldProps) {
       returnKeyType="search"
       trailing={
         value !== '' && (
-          <IconButton icon="close" label="Clear search" onPress={() => onChangeText('')} />
+          <IconOnlyButton icon="close" label="Clear search" onPress={() => onChangeText('')} />
         )
       }
       {...props}

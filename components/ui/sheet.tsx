@@ -9,7 +9,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from './icon-button';
+import { IconOnlyButton } from './icon-only-button';
 import { Text } from './text';
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
@@ -79,7 +79,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
             <Text role="heading" variant="title" className="flex-1">
               {title}
             </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconOnlyButton icon="close" label="Close" onPress={onClose} />
           </View>
           {children}
         </View>

@@ -7,6 +7,7 @@ import { ConnectionBanner } from '@/components/connection/connection-banner';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
+import { LIST_PROPS } from '@/components/ui/list-props';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
@@ -17,7 +18,6 @@ import { formatCount } from '@/utils/format';
 import { getServerRoute } from '@/utils/routes';
 import { matchesSearch } from '@/utils/workflows/names';
 
-import { LIST_PROPS } from './list-props';
 import { StartRunSheet } from './start-run-sheet';
 
 function describeWorkflow({ isUnreadable, isEnabled, cron, tasks }: Workflow): string {

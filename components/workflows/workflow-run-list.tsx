@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ConnectionBanner } from '@/components/connection/connection-banner';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { LIST_PROPS } from '@/components/ui/list-props';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
@@ -19,7 +20,6 @@ import { getStartWorkflowRoute } from '@/utils/workflows/routes';
 import { createRunListItems, type RunListItem } from '@/utils/workflows/run-list';
 
 import { EmptyRunList } from './empty-run-list';
-import { LIST_PROPS } from './list-props';
 import { WorkflowRunRow } from './workflow-run-row';
 
 function getItemKey(item: RunListItem): string {

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { LIST_PROPS } from '@/components/ui/list-props';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
@@ -15,7 +16,6 @@ import { getTaskLogRoute } from '@/utils/workflows/routes';
 import { describeRunKind } from '@/utils/workflows/run-list';
 import { createTaskListRows, groupTasks } from '@/utils/workflows/task-groups';
 
-import { LIST_PROPS } from './list-props';
 import { RunDetails } from './run-details';
 import { RunHeader } from './run-header';
 import { TaskGraph } from './task-graph';

@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { Text } from '@/components/ui/text';
 import { CATEGORY_BUTTONS } from '@/constants/notifications';
 import { COLORS } from '@/constants/theme';
@@ -54,7 +54,7 @@ function TrayCard({ notification, onAction, onDismiss }: TrayCardProps) {
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="detail">{body}</Text>
         </Pressable>
-        <IconButton icon="close" label="Dismiss" onPress={onDismiss} />
+        <IconOnlyButton icon="close" label="Dismiss" onPress={onDismiss} />
       </View>
       {category && (
         <View style={styles.row}>
@@ -102,7 +102,7 @@ export function NotificationTray({ notifications }: { notifications: MemoryNotif
           <Text variant="title" style={styles.fill}>
             Notifications
           </Text>
-          <IconButton
+          <IconOnlyButton
             icon="chevron-up"
             label="Close notifications"
             onPress={() => setIsOpen(false)}

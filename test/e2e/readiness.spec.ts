@@ -1,6 +1,5 @@
-import { listSeriousViolations } from '@/test/support/accessibility';
-
 import { enablePush } from '@/dev/fake-daemon/push';
+import { listSeriousViolations } from '@/test/support/accessibility';
 import { getButton, getVisibleText, openDemo, openTab } from '@/test/support/navigation';
 import { setNotificationPermission, waitForNotification } from '@/test/support/notification-tray';
 import { pairServer } from '@/test/support/pairing';

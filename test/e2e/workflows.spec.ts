@@ -1,6 +1,6 @@
-import { listSeriousViolations } from '../support/accessibility';
 import { range } from 'es-toolkit';
 
+import { listSeriousViolations } from '../support/accessibility';
 import { expect, test } from '../support/fake-daemon-test';
 import { getButton, getVisibleText } from '../support/navigation';
 import {

@@ -1,8 +1,9 @@
 import { ScrollView, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
 import { useCopyText } from '@/hooks/use-copy-text';
+
+import { IconOnlyButton } from './icon-only-button';
+import { Text } from './text';
 
 /** YAML depends on its indentation, so long lines scroll and never wrap. */
 export function ConfigSnippet({ text }: { text: string }) {
@@ -15,7 +16,7 @@ export function ConfigSnippet({ text }: { text: string }) {
         </Text>
       </ScrollView>
       <View className="absolute right-0 top-0">
-        <IconButton icon="copy-outline" label="Copy config" onPress={() => copyText(text)} />
+        <IconOnlyButton icon="copy-outline" label="Copy config" onPress={() => copyText(text)} />
       </View>
     </View>
   );

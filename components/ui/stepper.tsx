@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
+import { IconOnlyButton } from './icon-only-button';
+import { Text } from './text';
 
 interface StepperProps {
   /** Completes "Previous …" and "Next …". */
@@ -13,11 +13,11 @@ interface StepperProps {
 export function Stepper({ unit, value, onStep }: StepperProps) {
   return (
     <View className="max-w-full grow flex-row items-center justify-between rounded-lg border border-control bg-card">
-      <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
+      <IconOnlyButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
       <Text aria-live="polite" variant="bodyStrong" className="shrink text-center">
         {value}
       </Text>
-      <IconButton icon="chevron-forward" label={`Next ${unit}`} onPress={() => onStep(1)} />
+      <IconOnlyButton icon="chevron-forward" label={`Next ${unit}`} onPress={() => onStep(1)} />
     </View>
   );
 }

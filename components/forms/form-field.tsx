@@ -6,7 +6,7 @@ import {
   useController,
 } from 'react-hook-form';
 
-import { IconButton } from '@/components/ui/icon-button';
+import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 
 interface FormFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
@@ -43,7 +43,7 @@ export function FormField<Input extends FieldValues, Output>({
       }}
       trailing={
         isSecret && (
-          <IconButton
+          <IconOnlyButton
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
             label={isRevealed ? 'Hide text' : 'Show text'}
             onPress={() => setIsRevealed(!isRevealed)}

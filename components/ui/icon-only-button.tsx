@@ -2,7 +2,7 @@ import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from './icon';
 
-interface IconButtonProps {
+interface IconOnlyButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
@@ -11,7 +11,13 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, isActive, isDisabled }: IconButtonProps) {
+export function IconOnlyButton({
+  icon,
+  label,
+  onPress,
+  isActive,
+  isDisabled,
+}: IconOnlyButtonProps) {
   return (
     <Pressable
       role="button"

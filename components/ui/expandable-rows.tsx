@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { RowGroup } from '@/components/ui/list-row';
+import { Button } from './button';
+import { RowGroup } from './list-row';
 
 /** Rows are added a page at a time, because the enclosing screen is not virtualized. */
 const PAGE_SIZE = 20;
