@@ -1,4 +1,5 @@
 const colors = require('./constants/colors.json');
+const blockedPermissions = require('./plugins/blocked-permissions');
 const widgetPlugins = require('./widgets/config-plugins');
 
 /** @type {import('expo/config').ExpoConfig} */
@@ -10,7 +11,7 @@ module.exports = {
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
   backgroundColor: colors.screen,
-  userInterfaceStyle: 'automatic',
+  userInterfaceStyle: 'dark',
   ios: {
     bundleIdentifier: 'app.nightjar.oncall',
     supportsTablet: true,
@@ -31,22 +32,21 @@ module.exports = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: colors.card,
     },
-    // The page at the end of a snooze or a quiet period needs an exact alarm.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: [
-      'android.permission.ACCESS_NOTIFICATION_POLICY',
-      'com.google.android.c2dm.permission.RECEIVE',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.RECORD_AUDIO',
+    permissions: [
+      // The page at the end of a snooze or a quiet period needs an exact alarm.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      // modules/pinned-network keeps the CPU awake while an alert is handled.
+      'android.permission.WAKE_LOCK',
     ],
+    blockedPermissions,
   },
   plugins: [
-    // Mods run in reverse order, so this one must precede the plugins whose entitlement it removes.
-    './plugins/without-remote-push',
+    // Mods run in reverse order, so this one must precede the plugins whose entries it removes.
+    './plugins/without-unused-capabilities',
+    './plugins/without-scanner-telemetry',
     ['./plugins/with-storage-size', { megabytes: 256 }],
-    'expo-router',
+    // The sitemap renders outside the root layout, so a link to it would never hide the splash screen.
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-background-task',
     [
@@ -68,7 +68,8 @@ module.exports = {
       {
         calendarPermission:
           'Nightjar adds job schedules to your calendar and keeps them up to date.',
-        remindersPermission: false,
+        // No prompt shows this text, but without it expo-calendar calls RCTFatal at launch.
+        remindersPermission: 'Nightjar uses only your calendar, and never asks for reminders.',
       },
     ],
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],

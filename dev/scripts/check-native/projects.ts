@@ -45,12 +45,14 @@ describe('prebuilt projects', () => {
 
   after(() => rmSync(projectDirectory, { recursive: true }));
 
-  it('iOS asks only for the calendar, the camera and the local network', () => {
+  it('iOS declares only the permissions that the app uses, or that expo-calendar reads at launch', () => {
     assert.deepEqual(listCaptures(INFO_PLIST, /<key>NS(\w+)UsageDescription</g), [
       'Calendars',
       'CalendarsFullAccess',
       'Camera',
       'LocalNetwork',
+      'Reminders',
+      'RemindersFullAccess',
     ]);
   });
 
@@ -80,6 +82,14 @@ describe('prebuilt projects', () => {
 
   it('iOS has no APNs entitlement', () => {
     assert.doesNotMatch(readProjectFile(ENTITLEMENTS), /aps-environment/);
+  });
+
+  it('iOS declares no Live Activities', () => {
+    assert.doesNotMatch(readProjectFile(INFO_PLIST), /NSSupportsLiveActivities/);
+  });
+
+  it('iOS keeps the default file protection, under which a locked phone can read the cache', () => {
+    assert.doesNotMatch(readProjectFile(ENTITLEMENTS), /default-data-protection/);
   });
 
   it('iOS builds the widget in both sizes', () => {
@@ -125,6 +135,7 @@ describe('prebuilt projects', () => {
         'READ_CALENDAR',
         'SCHEDULE_EXACT_ALARM',
         'VIBRATE',
+        'WAKE_LOCK',
         'WRITE_CALENDAR',
       ],
     );
@@ -132,6 +143,26 @@ describe('prebuilt projects', () => {
 
   it('Android has no cloud backup', () => {
     assert.match(readProjectFile(ANDROID_MANIFEST), /android:allowBackup="false"/);
+  });
+
+  it('Android transfers only shared preferences to a new phone, so no cache database', () => {
+    const [rulesName] = listCaptures(ANDROID_MANIFEST, /dataExtractionRules="@xml\/(\w+)"/g);
+    const rulesPath = `node_modules/expo-secure-store/android/src/main/res/xml/${rulesName}.xml`;
+    const [rules] = listCaptures(rulesPath, /<device-transfer>(.*)<\/device-transfer>/gs);
+    assert.deepEqual(rules?.match(/(?<=<include domain=")\w+/g), ['sharedpref']);
+  });
+
+  it('Android removes the service through which the QR scanner uploads metrics', () => {
+    assert.match(
+      readProjectFile(ANDROID_MANIFEST),
+      /TransportBackendDiscovery" tools:node="remove"/,
+    );
+  });
+
+  it('Android gives the foreground service a type without a time limit', () => {
+    assert.deepEqual(listCaptures(ANDROID_MANIFEST, /foregroundServiceType="(\w+)"/g), [
+      'specialUse',
+    ]);
   });
 
   it('Android allows plain HTTP', () => {
