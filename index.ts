@@ -1,9 +1,9 @@
 import '@expo/metro-runtime';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Constants from 'expo-constants';
 
 import { appStateLifecycle } from '@/services/device/app-state-lifecycle';
+import { readConfiguredRelayUrl } from '@/services/device/configured-relay-url';
 import { expoNetworkMonitor } from '@/services/device/expo-network-monitor';
 import { expoRandom } from '@/services/device/expo-random';
 import { nativeBackgroundTask } from '@/services/device/native-background-task';
@@ -34,6 +34,6 @@ startApp({
   calendar: nativeCalendar,
   widgets: nativeWidgets,
   createPushChannel: createRelayChannel,
-  configuredRelayUrl: Constants.expoConfig?.extra?.relayUrl ?? null,
+  configuredRelayUrl: readConfiguredRelayUrl(),
   entitlements: null,
 });
