@@ -7,12 +7,12 @@ import {
   type NotificationTaskPayload,
   registerTaskAsync,
 } from 'expo-notifications';
-import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 
 import { CATEGORY_BUTTONS } from '@/constants/notifications';
 import { SECOND_MS } from '@/constants/time';
 
+import { defineHeadlessTask } from './headless-task';
 import { parseAction, parsePayload } from './notification-payload';
 import type { ResponseHandler } from './notifications';
 
@@ -92,7 +92,7 @@ export function listenForAndroidResponses(handler: ResponseHandler): void {
     await deliverResponse(response, null);
   }
 
-  defineTask<NotificationTaskPayload>(TASK_NAME, async ({ data }) => {
+  defineHeadlessTask<NotificationTaskPayload>(TASK_NAME, async ({ data }) => {
     if ('actionIdentifier' in data) await deliverResponse(data, Date.now());
   });
   void registerTaskAsync(TASK_NAME);

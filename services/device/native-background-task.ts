@@ -1,15 +1,15 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
-import { defineTask } from 'expo-task-manager';
 
 import { BACKGROUND_INTERVAL_MINUTES } from '@/constants/limits';
 
 import type { BackgroundTask } from './background-task';
+import { defineHeadlessTask } from './headless-task';
 
 const TASK_NAME = 'nightjar-background-sync';
 
 export const nativeBackgroundTask: BackgroundTask = {
   registerHandler(handler) {
-    defineTask(TASK_NAME, async () => {
+    defineHeadlessTask(TASK_NAME, async () => {
       await handler();
       return BackgroundTaskResult.Success;
     });

@@ -1,10 +1,11 @@
 import { isBatteryOptimizationEnabledAsync, isLowPowerModeEnabledAsync } from 'expo-battery';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import notifyKit, { AndroidImportance } from 'react-native-notify-kit';
 
 import { COLORS } from '@/constants/theme';
 
+import { retainHeadlessRuntime } from './headless-task';
 import type { KeepAliveService } from './keep-alive';
 
 const CHANNEL_ID = 'relay-connection';
@@ -53,13 +54,13 @@ export const nativeKeepAlive: KeepAliveService = {
 
   async start() {
     if (!isAndroid) return false;
-    try {
-      await startForegroundService();
-      return true;
-    } catch {
-      // Android 12 and later refuse a start from the background while the app is battery-optimized.
-      return false;
-    }
+    // Android 12 and later refuse a start from the background while the app is battery-optimized.
+    const startResult = startForegroundService().then(
+      () => true,
+      () => false,
+    );
+    if (AppState.currentState === 'background') retainHeadlessRuntime(startResult);
+    return startResult;
   },
 
   async stop() {
