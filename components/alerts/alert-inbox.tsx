@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
+import { ListActivity } from '@/components/ui/list-activity';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
@@ -67,21 +68,26 @@ export function AlertInbox() {
   return (
     <>
       {alerts.length > 0 && <InboxFilterBar filter={filter} onChange={setFilter} />}
-      <FlashList
-        ref={listRef}
-        testID="alert-list"
-        data={buildInboxItems(alerts, filter)}
-        keyExtractor={(item) => item.id}
-        getItemType={(item) => (item.type === 'day' ? 'day' : 'alert')}
-        renderItem={renderInboxItem}
-        ListHeaderComponent={<InboxConnectionBanner />}
-        ListEmptyComponent={
-          <EmptyInbox hasAlerts={alerts.length > 0} onShowAll={() => setFilter(NO_INBOX_FILTER)} />
-        }
-        refreshControl={<PullToRefresh onRefresh={() => pollAllServers(services)} />}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        indicatorStyle="white"
-      />
+      <ListActivity>
+        <FlashList
+          ref={listRef}
+          testID="alert-list"
+          data={buildInboxItems(alerts, filter)}
+          keyExtractor={(item) => item.id}
+          getItemType={(item) => (item.type === 'day' ? 'day' : 'alert')}
+          renderItem={renderInboxItem}
+          ListHeaderComponent={<InboxConnectionBanner />}
+          ListEmptyComponent={
+            <EmptyInbox
+              hasAlerts={alerts.length > 0}
+              onShowAll={() => setFilter(NO_INBOX_FILTER)}
+            />
+          }
+          refreshControl={<PullToRefresh onRefresh={() => pollAllServers(services)} />}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+          indicatorStyle="white"
+        />
+      </ListActivity>
     </>
   );
 }

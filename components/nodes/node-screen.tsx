@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ConnectionBanner } from '@/components/connection/connection-banner';
 import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ListActivity } from '@/components/ui/list-activity';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
@@ -58,26 +59,33 @@ function NodeDetails({ server, cluster, node }: NodeDetailsProps) {
   const isStale = !hasCurrentFigures(getNodeStatus(node, isInContact));
 
   return (
-    <FlashList
-      data={sortNodeJobs(entries ?? [])}
-      keyExtractor={(entry) => entry.name}
-      renderItem={({ item }) => (
-        <NodeJobRow serverId={nodeServer.id} entry={item} isStale={isStale} />
-      )}
-      ListHeaderComponent={
-        <View className="gap-4 px-4 pb-2 pt-1">
-          <ConnectionBanner server={server} />
-          <NodeCard serverId={server.id} cluster={cluster} node={node} isInContact={isInContact} />
-          <LoadHistorySection server={server} node={node} />
-          <Section title={isStale ? 'Jobs, as last reported' : 'Jobs on this node'}>
-            <JobListNotice node={node} entries={entries} />
-          </Section>
-        </View>
-      }
-      refreshControl={<PullToRefresh onRefresh={() => pollServer(services, server.id)} />}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      indicatorStyle="white"
-    />
+    <ListActivity>
+      <FlashList
+        data={sortNodeJobs(entries ?? [])}
+        keyExtractor={(entry) => entry.name}
+        renderItem={({ item }) => (
+          <NodeJobRow serverId={nodeServer.id} entry={item} isStale={isStale} />
+        )}
+        ListHeaderComponent={
+          <View className="gap-4 px-4 pb-2 pt-1">
+            <ConnectionBanner server={server} />
+            <NodeCard
+              serverId={server.id}
+              cluster={cluster}
+              node={node}
+              isInContact={isInContact}
+            />
+            <LoadHistorySection server={server} node={node} />
+            <Section title={isStale ? 'Jobs, as last reported' : 'Jobs on this node'}>
+              <JobListNotice node={node} entries={entries} />
+            </Section>
+          </View>
+        }
+        refreshControl={<PullToRefresh onRefresh={() => pollServer(services, server.id)} />}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        indicatorStyle="white"
+      />
+    </ListActivity>
   );
 }
 

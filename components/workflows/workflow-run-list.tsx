@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ConnectionBanner } from '@/components/connection/connection-banner';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { ListActivity } from '@/components/ui/list-activity';
 import { LIST_PROPS } from '@/components/ui/list-props';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { SearchField } from '@/components/ui/search-field';
@@ -47,49 +48,51 @@ export function WorkflowRunList({ server }: { server: Server }) {
     .map(({ workflow }) => workflow.name);
 
   return (
-    <FlashList
-      {...LIST_PROPS}
-      data={createRunListItems(snapshots, deferredSearchText)}
-      keyExtractor={getItemKey}
-      getItemType={(item) => typeof item}
-      renderItem={({ item }) => <RunListEntry serverId={server.id} item={item} />}
-      refreshControl={<PullToRefresh onRefresh={() => pollServer(services, server.id)} />}
-      ListHeaderComponent={
-        <View className="gap-3 pb-2">
-          <ConnectionBanner server={server} />
-          {incompleteNames.length > 0 && (
-            <Banner
-              tone="warning"
-              title={`Could not fully read ${formatNameList(incompleteNames)}`}
-              message="A failure or a gate may be missing here. Nightjar tries again at each refresh."
-            />
-          )}
-          {snapshots.length > 0 && (
-            <View className="flex-row gap-2">
-              <SearchField
-                label="Search workflows"
-                placeholder="Search"
-                className="flex-1"
-                value={searchText}
-                onChangeText={setSearchText}
+    <ListActivity>
+      <FlashList
+        {...LIST_PROPS}
+        data={createRunListItems(snapshots, deferredSearchText)}
+        keyExtractor={getItemKey}
+        getItemType={(item) => typeof item}
+        renderItem={({ item }) => <RunListEntry serverId={server.id} item={item} />}
+        refreshControl={<PullToRefresh onRefresh={() => pollServer(services, server.id)} />}
+        ListHeaderComponent={
+          <View className="gap-3 pb-2">
+            <ConnectionBanner server={server} />
+            {incompleteNames.length > 0 && (
+              <Banner
+                tone="warning"
+                title={`Could not fully read ${formatNameList(incompleteNames)}`}
+                message="A failure or a gate may be missing here. Nightjar tries again at each refresh."
               />
-              <Button
-                label="New run"
-                icon="play"
-                variant="secondary"
-                onPress={() => router.push(getStartWorkflowRoute(server.id))}
-              />
-            </View>
-          )}
-        </View>
-      }
-      ListEmptyComponent={
-        <EmptyRunList
-          serverId={server.id}
-          hasWorkflows={snapshots.length > 0}
-          onClearSearch={deferredSearchText === '' ? null : () => setSearchText('')}
-        />
-      }
-    />
+            )}
+            {snapshots.length > 0 && (
+              <View className="flex-row gap-2">
+                <SearchField
+                  label="Search workflows"
+                  placeholder="Search"
+                  className="flex-1"
+                  value={searchText}
+                  onChangeText={setSearchText}
+                />
+                <Button
+                  label="New run"
+                  icon="play"
+                  variant="secondary"
+                  onPress={() => router.push(getStartWorkflowRoute(server.id))}
+                />
+              </View>
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyRunList
+            serverId={server.id}
+            hasWorkflows={snapshots.length > 0}
+            onClearSearch={deferredSearchText === '' ? null : () => setSearchText('')}
+          />
+        }
+      />
+    </ListActivity>
   );
 }

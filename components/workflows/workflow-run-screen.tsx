@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { ListActivity } from '@/components/ui/list-activity';
 import { LIST_PROPS } from '@/components/ui/list-props';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { QueryContent } from '@/components/ui/query-content';
@@ -53,44 +54,46 @@ export function WorkflowRunScreen({ server, reference }: WorkflowRunScreenProps)
       subtitle={summary ? `${describeRunKind(summary)} · ${server.name}` : server.name}
       parentRoute={getServerRoute(server.id, 'workflows')}
     >
-      <FlashList
-        {...LIST_PROPS}
-        data={taskView === 'list' ? createTaskListRows(groups, expansionById) : []}
-        keyExtractor={({ group, instance }) => (instance ?? group.task).key}
-        renderItem={({ item }) => (
-          <TaskRow
-            serverId={server.id}
-            row={item}
-            onPress={() => selectTask(item.instance ?? item.group.task, !item.isExpanded)}
-          />
-        )}
-        refreshControl={<PullToRefresh onRefresh={() => query.refetch()} />}
-        ListHeaderComponent={
-          <View className="gap-3 pb-3 pt-1">
-            <RunHeader server={server} summary={summary} run={run} groups={groups} />
-            <QueryContent query={query} subject="the tasks">
-              {() =>
-                run && (
-                  <SegmentedControl
-                    label="Task view"
-                    options={TASK_VIEWS}
-                    value={taskView}
-                    onChange={setTaskView}
-                  />
-                )
-              }
-            </QueryContent>
-            {run && taskView === 'graph' && (
-              <TaskGraph groups={groups} onSelect={({ task }) => selectTask(task, true)} />
-            )}
-          </View>
-        }
-        ListFooterComponent={
-          <View className="gap-4 pt-2">
-            {run && <RunDetails server={server} run={run} workflow={workflow} />}
-          </View>
-        }
-      />
+      <ListActivity>
+        <FlashList
+          {...LIST_PROPS}
+          data={taskView === 'list' ? createTaskListRows(groups, expansionById) : []}
+          keyExtractor={({ group, instance }) => (instance ?? group.task).key}
+          renderItem={({ item }) => (
+            <TaskRow
+              serverId={server.id}
+              row={item}
+              onPress={() => selectTask(item.instance ?? item.group.task, !item.isExpanded)}
+            />
+          )}
+          refreshControl={<PullToRefresh onRefresh={() => query.refetch()} />}
+          ListHeaderComponent={
+            <View className="gap-3 pb-3 pt-1">
+              <RunHeader server={server} summary={summary} run={run} groups={groups} />
+              <QueryContent query={query} subject="the tasks">
+                {() =>
+                  run && (
+                    <SegmentedControl
+                      label="Task view"
+                      options={TASK_VIEWS}
+                      value={taskView}
+                      onChange={setTaskView}
+                    />
+                  )
+                }
+              </QueryContent>
+              {run && taskView === 'graph' && (
+                <TaskGraph groups={groups} onSelect={({ task }) => selectTask(task, true)} />
+              )}
+            </View>
+          }
+          ListFooterComponent={
+            <View className="gap-4 pt-2">
+              {run && <RunDetails server={server} run={run} workflow={workflow} />}
+            </View>
+          }
+        />
+      </ListActivity>
     </Screen>
   );
 }
