@@ -2,15 +2,15 @@ import { createServerRecordStore } from './persistence/create-server-store';
 
 /** Epoch milliseconds on the daemon's clock. */
 interface AlertWatermarks {
-  /** The start of the first complete poll. Alerts found by that poll are silent. */
+  /** The start of the first poll, whatever its result. What a poll finds before it is silent. */
   firstPollAt: number | null;
-  /** The newest failure that retention deleted. A poll must not add it, or an older one, again. */
-  deletedThrough: number;
+  /** The newest failure that retention deleted, by incident key. It must not be added again. */
+  deletedThrough: Partial<Record<string, number>>;
 }
 
 const store = createServerRecordStore<AlertWatermarks>('alert-watermarks', {
   firstPollAt: null,
-  deletedThrough: 0,
+  deletedThrough: {},
 });
 
 export const getAlertWatermarks = store.getValue;

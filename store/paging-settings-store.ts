@@ -1,9 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
-import type { Alert } from '@/types/alert';
 import type { JobPaging, PagingHolds, PagingScope, ServerPaging } from '@/types/paging';
-import { getAlertJobName } from '@/utils/incidents/collect-incidents';
-import { combineHolds, NO_HOLDS } from '@/utils/paging/holds';
+import { NO_HOLDS } from '@/utils/paging/holds';
 import { DEFAULT_QUIET_HOURS } from '@/utils/paging/quiet-hours';
 
 import { createRecordStore } from './persistence/create-record-store';
@@ -33,6 +31,10 @@ export const {
 
 export const useJobPagingStore = jobStore.useStore;
 
+export function getJobPaging(serverId: string, jobName: string): JobPaging {
+  return jobStore.getValue(serverId).get(jobName) ?? DEFAULT_JOB_PAGING;
+}
+
 /** The default settings if `jobName` is null. */
 export function useJobPaging({ serverId, jobName }: PagingScope): JobPaging {
   const paging = useJobPagingStore((jobs) =>
@@ -50,7 +52,7 @@ export function updateJobPaging(
   jobName: string,
   changes: Partial<JobPaging>,
 ): void {
-  const paging = { ...DEFAULT_JOB_PAGING, ...jobStore.getValue(serverId).get(jobName), ...changes };
+  const paging = { ...getJobPaging(serverId, jobName), ...changes };
   if (isEqual(paging, DEFAULT_JOB_PAGING)) jobStore.deleteItems(serverId, [jobName]);
   else jobStore.putItems(serverId, [[jobName, paging]]);
 }
@@ -58,16 +60,4 @@ export function updateJobPaging(
 export function updateHolds(scope: PagingScope, changes: Partial<PagingHolds>): void {
   if (scope.jobName === null) updateServerPaging(scope.serverId, changes);
   else updateJobPaging(scope.serverId, scope.jobName, changes);
-}
-
-export function getAlertJobPaging(alert: Alert): JobPaging | undefined {
-  const jobName = getAlertJobName(alert);
-  return jobName === null ? undefined : jobStore.getValue(alert.serverId).get(jobName);
-}
-
-/** The mute and the quiet hours that apply to an alert. */
-export function getAlertHolds(alert: Alert): PagingHolds {
-  if (alert.type === 'gate_pending') return NO_HOLDS;
-  const { quietHours } = usePhonePagingStore.getState();
-  return combineHolds(quietHours, getServerPaging(alert.serverId), getAlertJobPaging(alert));
 }

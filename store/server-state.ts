@@ -1,9 +1,10 @@
 import type { Server } from '@/types/server';
+import type { PolledState } from '@/utils/alerts/recovery';
 import { isSameCluster } from '@/utils/cluster/membership';
 import { countJobs, type ServerState } from '@/utils/health';
 
 import { getCluster } from './clusters-store';
-import { getConnection } from './connections-store';
+import { getConnection, getDaemonTime } from './connections-store';
 import { getJobs } from './jobs-store';
 import { getServers } from './servers-store';
 import { getWorkflowOverview } from './workflow-overviews-store';
@@ -16,6 +17,15 @@ export function getServerState(server: Server): ServerState {
     jobCounts: countJobs(getJobs(server.id)),
     cluster: getCluster(server.id),
     workflows: getWorkflowOverview(server.id),
+  };
+}
+
+export function getPolledState(serverId: string): PolledState {
+  return {
+    jobs: getJobs(serverId),
+    cluster: getCluster(serverId),
+    workflows: getWorkflowOverview(serverId),
+    now: getDaemonTime(serverId),
   };
 }
 

@@ -13,3 +13,8 @@ export const {
   pendingGates: [],
   isIncomplete: false,
 });
+
+export function markOverviewIncomplete(serverId: string): void {
+  const overview = getWorkflowOverview(serverId);
+  if (!overview.isIncomplete) setWorkflowOverview(serverId, { ...overview, isIncomplete: true });
+}

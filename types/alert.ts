@@ -22,7 +22,7 @@ export type AlertEvent = AlertSubject & {
   body: string;
   /** Epoch milliseconds on the daemon's clock. */
   occurredAt: number;
-  /** Adds the inbox row without a notification. */
+  /** Adds the inbox row without a notification. By default, true if it predates the pairing. */
   isSilent?: boolean;
 };
 
@@ -44,3 +44,5 @@ export type Alert = AlertEvent & {
    */
   resolvedAt: number | null;
 };
+
+export type RunFailedAlert = Extract<Alert, { type: 'run_failed' }>;

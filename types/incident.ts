@@ -1,10 +1,10 @@
 import type { Alert } from './alert';
 
 /**
- * `unconfirmed`: only a delayed push reports the incident, so it must not sound yet.
  * `due`: it pages as soon as no snooze, mute or quiet period holds it.
+ * `deferred`: it is shown, and the rate limit has delayed its sound until `reminderAt`.
  */
-export type IncidentPhase = 'unconfirmed' | 'due' | 'paged' | 'acknowledged';
+export type IncidentPhase = 'due' | 'deferred' | 'paged' | 'acknowledged';
 
 /** Timestamps are epoch milliseconds on the phone's clock. */
 export interface IncidentState {

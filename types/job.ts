@@ -32,8 +32,13 @@ export interface Job {
   isRunning: boolean;
   /** The running instance, if the daemon reports it in the job list. */
   currentRun: Run | null;
-  /** True if the daemon's record was malformed or had an unrecognized state. */
+  /** True if the record was malformed or had an unrecognized state, or if runs are unread. */
   isUnreadable: boolean;
+  /**
+   * True if no success has followed a failure that the daemon no longer shows: a restart lost it,
+   * or a skipped run replaced it on a peer.
+   */
+  hasHiddenFailure?: boolean;
   capturesStdout: boolean;
   capturesStderr: boolean;
   /** False if only the leader, or the job's owner, runs it. */

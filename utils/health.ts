@@ -6,6 +6,8 @@ import type { WorkflowOverview } from '@/types/workflow';
 
 /** Covers the duration of a slow poll. */
 const POLL_GRACE_MS = 30_000;
+/** A screen's `now` can lag behind the latest poll. A longer lag means that the clock was set back. */
+const MAX_CLOCK_LAG_MS = 120_000;
 
 export interface JobCounts {
   total: number;
@@ -24,7 +26,13 @@ export interface ServerState {
   workflows: WorkflowOverview;
 }
 
+const jobCountsCache = new WeakMap<ReadonlyMap<string, Job>, JobCounts>();
+
+/** Memoized by the identity of `jobs`. */
 export function countJobs(jobs: ReadonlyMap<string, Job>): JobCounts {
+  const cachedCounts = jobCountsCache.get(jobs);
+  if (cachedCounts) return cachedCounts;
+
   const counts = { total: jobs.size, failed: 0, running: 0, late: 0, unknown: 0 };
   for (const job of jobs.values()) {
     if (job.status === 'failed') counts.failed++;
@@ -32,6 +40,7 @@ export function countJobs(jobs: ReadonlyMap<string, Job>): JobCounts {
     if (job.isRunning) counts.running++;
     if (job.slaBreaches.length > 0) counts.late++;
   }
+  jobCountsCache.set(jobs, counts);
   return counts;
 }
 
@@ -47,7 +56,8 @@ export function needsRepairing(problem: ConnectionProblem | null): boolean {
 /** True if the latest poll succeeded and the next one is not overdue. `now` is phone time. */
 export function isDataCurrent(connection: Connection, pollSeconds: number, now: number): boolean {
   if (connection.lastSeenAt === null || connection.failureCount > 0) return false;
-  return now - connection.lastSeenAt <= pollSeconds * 1000 + POLL_GRACE_MS;
+  const ageMs = now - connection.lastSeenAt;
+  return ageMs >= -MAX_CLOCK_LAG_MS && ageMs <= pollSeconds * 1000 + POLL_GRACE_MS;
 }
 
 export function countLostNodes(cluster: Cluster | null): number {

@@ -28,7 +28,7 @@ export function getLatestVerdict(job: Pick<Job, 'lastRun' | 'recentRuns'>): RunS
  */
 export function getJobStatus(job: Omit<Job, 'status'>, earlierVerdict?: RunState): JobStatus {
   const verdict = getLatestVerdict(job) ?? (job.lastRun ? earlierVerdict : undefined);
-  if (isFailedState(verdict)) return 'failed';
+  if (isFailedState(verdict) || job.hasHiddenFailure) return 'failed';
 
   const breachedCheck = JOB_STATUS_ORDER.find((status) =>
     job.slaBreaches.some((breach) => breach.check === status),

@@ -2,7 +2,8 @@ import { clamp } from 'es-toolkit';
 
 import { MAX_POLL_SECONDS, MIN_POLL_SECONDS } from '@/constants/limits';
 
-const INITIAL_BACKOFF_MS = 1000;
+import { getBackoffDelayMs } from './async/backoff';
+
 const MIN_BACKOFF_CEILING_MS = 30_000;
 
 export function clampPollSeconds(seconds: number): number {
@@ -13,6 +14,5 @@ export function clampPollSeconds(seconds: number): number {
 export function getPollDelayMs(pollSeconds: number, failureCount: number): number {
   const intervalMs = clampPollSeconds(pollSeconds) * 1000;
   if (failureCount === 0) return intervalMs;
-  const ceilingMs = Math.max(intervalMs, MIN_BACKOFF_CEILING_MS);
-  return Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), ceilingMs);
+  return getBackoffDelayMs(failureCount, Math.max(intervalMs, MIN_BACKOFF_CEILING_MS));
 }

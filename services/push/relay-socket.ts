@@ -6,12 +6,13 @@ import { type DeviceMessage, relayMessageSchema } from '@/protocol/socket-messag
 import { getConnectionProblem } from '@/services/transport/request-error';
 import type { Transport, TransportTarget } from '@/services/transport/transport';
 import type { ConnectionProblem } from '@/types/connection';
+import { getBackoffDelayMs } from '@/utils/async/backoff';
 
 import type { AlertListeners } from './push-channel';
 
 /** For the relay's first message, and for its reply to a ping. */
 const REPLY_TIMEOUT_MS = 15 * SECOND_MS;
-const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
+export const MAX_RECONNECT_DELAY_MS = 30 * SECOND_MS;
 
 interface Subscription {
   transport: Transport;
@@ -22,7 +23,7 @@ interface Subscription {
 
 /** The jitter spreads out the devices that a relay's restart disconnected together. */
 function getReconnectDelayMs(failureCount: number): number {
-  const maxDelayMs = Math.min(SECOND_MS * 2 ** (failureCount - 1), MAX_RECONNECT_DELAY_MS);
+  const maxDelayMs = getBackoffDelayMs(failureCount, MAX_RECONNECT_DELAY_MS);
   return random(maxDelayMs / 2, maxDelayMs);
 }
 

@@ -1,19 +1,22 @@
-import { maxBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
 import { MINUTE_MS } from '@/constants/time';
 import type { AppServices } from '@/services/app-services';
-import { getAlertWatermarks, updateAlertWatermarks } from '@/store/alert-watermarks-store';
-import { deleteAlerts, getAlerts, putAlerts } from '@/store/alerts-store';
+import { getAlertWatermarks } from '@/store/alert-watermarks-store';
+import { getAlerts, putAlerts } from '@/store/alerts-store';
 import { getDaemonTime } from '@/store/connections-store';
 import { getClusterServerIds } from '@/store/server-state';
 import type { Alert, AlertEvent, AlertSource } from '@/types/alert';
 import {
   getEarliestMatchTime,
+  getIncidentKey,
   getSubjectKey,
   isOngoingCondition,
   isSameEvent,
 } from '@/utils/alerts/identity';
-import { selectExpiredAlerts } from '@/utils/alerts/retention';
+
+import { indexIncidentServers, reassignAlert } from './cluster-alerts';
+import { deleteExpiredAlerts, wasDeletedByRetention } from './retention';
 
 export const DELAYED_ALERT_AGE_MS = 10 * MINUTE_MS;
 
@@ -29,15 +32,15 @@ function indexAlertsBySubject(serverIds: string[], events: readonly AlertEvent[]
   return alertsBySubject;
 }
 
-function wasDeletedByRetention(serverId: string, event: AlertEvent): boolean {
-  const isFailure = event.type === 'run_failed' || event.type === 'workflow_failed';
-  const { deletedThrough } = getAlertWatermarks(serverId);
-  return isFailure && deletedThrough > 0 && event.occurredAt <= deletedThrough;
+function predatesPairing(serverId: string, { occurredAt }: AlertEvent): boolean {
+  const { firstPollAt } = getAlertWatermarks(serverId);
+  if (firstPollAt === null) return true;
+  // A first poll in the future means that the daemon's clock was set back.
+  return occurredAt < firstPollAt && firstPollAt <= getDaemonTime(serverId);
 }
 
 function createAlert(id: string, serverId: string, source: AlertSource, event: AlertEvent): Alert {
-  const isFirstPoll = source === 'poll' && getAlertWatermarks(serverId).firstPollAt === null;
-  const { isSilent = isFirstPoll, ...subject } = event;
+  const { isSilent = source === 'poll' && predatesPairing(serverId, event), ...subject } = event;
   return {
     ...subject,
     id,
@@ -45,7 +48,7 @@ function createAlert(id: string, serverId: string, source: AlertSource, event: A
     receivedAt: Date.now(),
     sources: [source],
     isRead: false,
-    isDelayed: !isFirstPoll && getDaemonTime(serverId) - event.occurredAt > DELAYED_ALERT_AGE_MS,
+    isDelayed: !isSilent && getDaemonTime(serverId) - event.occurredAt > DELAYED_ALERT_AGE_MS,
     isNotificationPending: !isSilent,
     resolvedAt: null,
   };
@@ -58,7 +61,9 @@ function mergeReport(alert: Alert, source: AlertSource, event: AlertEvent): Aler
     merged = { ...merged, sources: [...alert.sources, source] };
     // A push has no end time or duration, so the polled run replaces it.
     if (source === 'poll' && merged.type === 'run_failed' && event.type === 'run_failed') {
-      const { run, nodeName, body, occurredAt } = event;
+      const { nodeName, body, occurredAt } = event;
+      // The pushed log tail is kept under the pushed `peerName`, whichever node was polled.
+      const run = { ...event.run, peerName: merged.run.peerName };
       merged = { ...merged, run, nodeName, body, occurredAt };
     }
   }
@@ -66,21 +71,6 @@ function mergeReport(alert: Alert, source: AlertSource, event: AlertEvent): Aler
     merged = { ...merged, resolvedAt: null };
   }
   return merged;
-}
-
-function deleteExpiredAlerts(serverId: string): void {
-  const expiredAlerts = selectExpiredAlerts(getAlerts(serverId), getDaemonTime(serverId));
-  const newestAlert = maxBy(expiredAlerts, (alert) => alert.occurredAt);
-  if (!newestAlert) return;
-
-  const { deletedThrough } = getAlertWatermarks(serverId);
-  updateAlertWatermarks(serverId, {
-    deletedThrough: Math.max(deletedThrough, newestAlert.occurredAt),
-  });
-  deleteAlerts(
-    serverId,
-    expiredAlerts.map((alert) => alert.id),
-  );
 }
 
 /**
@@ -99,30 +89,31 @@ export function ingestAlerts(
   if (events.length === 0) return [];
   const serverIds = getClusterServerIds(serverId);
   const alertsBySubject = indexAlertsBySubject(serverIds, events);
+  const incidentServerIds = indexIncidentServers(serverIds);
   const changedAlerts: Alert[] = [];
   const ingestedAlerts: Alert[] = [];
 
   for (const event of events) {
     const candidates = alertsBySubject.get(getSubjectKey(event)) ?? [];
     const existingAlert = candidates.find((candidate) => isSameEvent(candidate, event));
-    if (!existingAlert && wasDeletedByRetention(serverId, event)) continue;
+    if (!existingAlert && serverIds.some((id) => wasDeletedByRetention(id, event))) continue;
 
     const alert = existingAlert
       ? mergeReport(existingAlert, source, event)
-      : createAlert(services.random.createUuid(), serverId, source, event);
+      : reassignAlert(
+          createAlert(services.random.createUuid(), serverId, source, event),
+          incidentServerIds.get(getIncidentKey(event)) ?? serverId,
+        );
     if (existingAlert) candidates[candidates.indexOf(existingAlert)] = alert;
     else candidates.push(alert);
     if (alert !== existingAlert) changedAlerts.push(alert);
     ingestedAlerts.push(alert);
   }
 
-  for (const id of serverIds) {
-    putAlerts(
-      id,
-      changedAlerts.filter((alert) => alert.serverId === id),
-    );
+  for (const [id, alerts] of Object.entries(groupBy(changedAlerts, (alert) => alert.serverId))) {
+    putAlerts(id, alerts);
+    deleteExpiredAlerts(id);
   }
-  if (changedAlerts.length > 0) deleteExpiredAlerts(serverId);
   return ingestedAlerts;
 }
 

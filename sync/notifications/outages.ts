@@ -1,5 +1,5 @@
-import { SECOND_MS } from '@/constants/time';
 import type { AppServices } from '@/services/app-services';
+import { MAX_RECONNECT_DELAY_MS } from '@/services/push/relay-socket';
 import { getConnection, getDaemonTime } from '@/store/connections-store';
 import { getServerOutage, setServerOutage, useRelayOutageStore } from '@/store/outages-store';
 import { getServerPaging } from '@/store/paging-settings-store';
@@ -17,8 +17,6 @@ import { readServerAddress } from '@/utils/server-address';
 
 import { ingestAlerts, resolveAlerts } from '../alerts/intake';
 import { getActiveRelayUrl } from '../push/relay-access';
-
-const RELAY_MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 type AttemptStatus = Pick<Connection, 'lastAttemptAt' | 'failureCount' | 'problem'>;
 
@@ -77,7 +75,7 @@ async function trackRelayOutage(services: AppServices): Promise<void> {
   const status = useRelayStatusStore.getState();
   const outage =
     status.failureCount > 0 && isRelayWatched(services)
-      ? await advanceOutage(services, previousOutage, status, RELAY_MAX_RETRY_DELAY_MS)
+      ? await advanceOutage(services, previousOutage, status, MAX_RECONNECT_DELAY_MS)
       : null;
   if (outage !== previousOutage) useRelayOutageStore.setState({ outage });
 }

@@ -3,16 +3,15 @@ import { getIncidents, getIncidentStates, useIncidentStatesStore } from '@/store
 import { useKeptLogsStore } from '@/store/kept-logs-store';
 import { useNotificationLedgerStore } from '@/store/notification-ledger-store';
 import {
-  getAlertHolds,
-  getAlertJobPaging,
   useJobPagingStore,
   usePhonePagingStore,
   useServerPagingStore,
 } from '@/store/paging-settings-store';
 import { getServer, getServers, useServersStore } from '@/store/servers-store';
-import { getIncidentKey } from '@/utils/incidents/collect-incidents';
+import { getIncidentKey } from '@/utils/alerts/identity';
 import type { PlanInput, TrayContents } from '@/utils/paging/notification-plan';
 
+import { getAlertHolds, getAlertJobPaging } from './alert-holds';
 import { listAppOutages } from './outages';
 import { readErrorLine } from '../incidents/read-error-line';
 

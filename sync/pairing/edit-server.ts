@@ -6,6 +6,7 @@ import type { Server } from '@/types/server';
 import { type AddressSlot, getSlotAddress } from '@/utils/address-slot';
 import type { AddressFormValues } from '@/utils/pairing-forms';
 
+import { moveAlertsToPeer } from '../alerts/cluster-alerts';
 import { revokePush } from '../push/revoke-push';
 import { changeServerSecrets, readToken } from '../server-secrets';
 import { findServerByAddress, verifyAddressForm } from './address-forms';
@@ -41,6 +42,7 @@ export function removeSecondaryAddress(services: AppServices, serverId: string):
 /** Removes the server with its push registration, secrets and cached records. */
 export async function deleteServer(services: AppServices, server: Server): Promise<void> {
   await revokePush(services, server);
+  moveAlertsToPeer(server.id);
   await changeServerSecrets(services, server.id, () => removeServer(server.id));
   deleteOrphanedRecords();
   await flushRecords();

@@ -1,17 +1,17 @@
 import { attemptAsync, groupBy, partition } from 'es-toolkit';
 
+import { SECOND_MS } from '@/constants/time';
 import type { AppServices } from '@/services/app-services';
 import type { AlertBatch } from '@/services/push/push-channel';
 import { getAlertWatermarks } from '@/store/alert-watermarks-store';
 import { updateAlerts } from '@/store/alerts-store';
-import { getCluster } from '@/store/clusters-store';
 import { getConnection, getDaemonTime } from '@/store/connections-store';
-import { getJobs } from '@/store/jobs-store';
 import { flushRecords } from '@/store/persistence/records';
+import { getPolledState } from '@/store/server-state';
 import { useStorageStatusStore } from '@/store/storage-status-store';
-import { getWorkflowOverview } from '@/store/workflow-overviews-store';
 import type { Alert } from '@/types/alert';
-import { isAlertObsolete } from '@/utils/push/pushed-recovery';
+import { isAlertObsolete } from '@/utils/alerts/recovery';
+import { waitWithTimeout } from '@/utils/async/timeout';
 
 import { openAlerts, type OpenedAlert } from './open-alerts';
 import { saveQuota } from './quota';
@@ -26,6 +26,9 @@ import { DELAYED_ALERT_AGE_MS } from '../alerts/intake';
 import { syncNotifications } from '../notifications/sync-notifications';
 import { pollServer } from '../polling/poll-server';
 
+/** iOS ends a background run after 30 s, and the polls of an unreachable daemon can take as long. */
+const DAEMON_CHECK_TIMEOUT_MS = 8 * SECOND_MS;
+
 /** True if the alert may be obsolete, or if its run may belong to a workflow task. */
 function needsDaemonCheck({ serverId, message }: OpenedAlert): boolean {
   if (message.kind === 'failure' && getRunSource(serverId, message) === 'unknown') return true;
@@ -33,15 +36,9 @@ function needsDaemonCheck({ serverId, message }: OpenedAlert): boolean {
   return event !== null && getDaemonTime(serverId) - event.occurredAt > DELAYED_ALERT_AGE_MS;
 }
 
-/** If the daemon did not answer, every alert still notifies, marked as delayed. */
+/** Silences the delayed alerts that the latest poll shows to be obsolete. */
 function applyDaemonCheck(serverId: string, alerts: Alert[], wasFirstPoll: boolean): void {
-  if (getConnection(serverId).problem !== null) return;
-  const state = {
-    jobs: getJobs(serverId),
-    cluster: getCluster(serverId),
-    workflows: getWorkflowOverview(serverId),
-    now: getDaemonTime(serverId),
-  };
+  const state = getPolledState(serverId);
   const [polledAlerts, pushedAlerts] = partition(
     alerts.filter((alert) => alert.resolvedAt === null),
     (alert) => alert.sources[0] === 'poll',
@@ -96,10 +93,16 @@ async function receiveServerAlerts(
 
   async function pollThenDeliver(group: OpenedAlert[]): Promise<void> {
     const isFirstPoll = getAlertWatermarks(serverId).firstPollAt === null;
-    await pollServer(services, serverId);
-    if (group.length === 0) return;
-    applyDaemonCheck(serverId, storeMessages(services, serverId, getMessages(group)), isFirstPoll);
-    await completeDelivery(group);
+    const poll = pollServer(services, serverId);
+    if (group.length === 0) return poll;
+
+    const hasPolled = await waitWithTimeout(poll, DAEMON_CHECK_TIMEOUT_MS);
+    const storedAlerts = storeMessages(services, serverId, getMessages(group));
+    // Without an answer from the daemon, every alert pages, because a missed failure is worse.
+    if (hasPolled && getConnection(serverId).problem === null) {
+      applyDaemonCheck(serverId, storedAlerts, isFirstPoll);
+    }
+    await Promise.all([completeDelivery(group), poll]);
   }
 
   const [uncertainAlerts, certainAlerts] = partition(alerts, needsDaemonCheck);

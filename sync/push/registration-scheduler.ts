@@ -1,7 +1,8 @@
 import { attemptAsync, delay } from 'es-toolkit';
 
-import { MINUTE_MS, SECOND_MS } from '@/constants/time';
+import { MINUTE_MS } from '@/constants/time';
 import type { AppServices } from '@/services/app-services';
+import { getBackoffDelayMs } from '@/utils/async/backoff';
 
 import { syncPushRegistrations } from './registrations';
 
@@ -10,7 +11,7 @@ const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 function getCheckDelayMs(failureCount: number): number {
   if (failureCount === 0) return CHECK_INTERVAL_MS;
-  return Math.min(SECOND_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+  return getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS);
 }
 
 /** Checks the registrations at an interval, and retries an undelivered change with backoff. */

@@ -1,9 +1,10 @@
-import { attemptAsync, delay } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit';
 
 import { SECOND_MS } from '@/constants/time';
 import type { AppServices } from '@/services/app-services';
 import { updateServer } from '@/store/servers-store';
 import type { Server } from '@/types/server';
+import { waitWithTimeout } from '@/utils/async/timeout';
 
 import { syncDaemonRegistration } from './daemon-registration';
 import { syncPushRegistrations } from './registrations';
@@ -19,10 +20,5 @@ export async function revokePush(services: AppServices, server: Server): Promise
     await attemptAsync(() => updateServer(server.id, { pushEnabled: false }));
     void syncPushRegistrations(services);
   }
-  const timeoutController = new AbortController();
-  await Promise.race([
-    attemptAsync(() => syncDaemonRegistration(services, server.id)),
-    attemptAsync(() => delay(REVOCATION_TIMEOUT_MS, { signal: timeoutController.signal })),
-  ]);
-  timeoutController.abort();
+  await waitWithTimeout(syncDaemonRegistration(services, server.id), REVOCATION_TIMEOUT_MS);
 }

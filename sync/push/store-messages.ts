@@ -4,13 +4,10 @@ import { getCluster } from '@/store/clusters-store';
 import { getJobs } from '@/store/jobs-store';
 import { getClusterServerIds } from '@/store/server-state';
 import { getWorkflowOverview } from '@/store/workflow-overviews-store';
-import type { Alert, AlertEvent } from '@/types/alert';
+import type { Alert, AlertEvent, RunFailedAlert } from '@/types/alert';
 import { createRunFailedEvent } from '@/utils/alerts/events';
-import {
-  getPushedNodeName,
-  getPushedRecoveryTime,
-  type PushedSuccess,
-} from '@/utils/push/pushed-recovery';
+import { findNextSuccessTime } from '@/utils/alerts/recovery';
+import { getPushedNodeName } from '@/utils/cluster/membership';
 import { identifyRunSource } from '@/utils/push/run-source';
 
 import { ingestAlerts, resolveAlerts } from '../alerts/intake';
@@ -58,28 +55,29 @@ export function storeMessages(
   return ingestAlerts(services, serverId, 'push', events);
 }
 
+/** If each cluster node runs the job, one node's success says nothing about another's failure. */
+function canEndFailure(serverId: string, success: PushedRun, alert: RunFailedAlert): boolean {
+  if (success.name !== alert.jobName) return false;
+  const cluster = getCluster(serverId);
+  const runsOnEveryNode = getJobs(serverId).get(success.name)?.runsOnEveryNode ?? true;
+  if (!runsOnEveryNode || cluster?.isClustered === false) return true;
+  return alert.nodeName !== null && alert.nodeName === getPushedNodeName(success.host, cluster);
+}
+
 /** Resolves the open failures that a success among `messages` has ended. */
 export function resolveSucceededJobs(serverId: string, messages: PushMessage[]): void {
-  const cluster = getCluster(serverId);
-  const successesByJobName = new Map<string, PushedSuccess[]>();
-  for (const message of messages) {
-    if (message.kind !== 'success' || getRunSource(serverId, message) === 'task') continue;
-    const runsOnEveryNode = getJobs(serverId).get(message.name)?.runsOnEveryNode ?? true;
-    const successes = successesByJobName.get(message.name) ?? [];
-    successes.push({
-      run: message.run,
-      nodeName: getPushedNodeName(message.host, cluster),
-      isNodeSpecific: runsOnEveryNode && cluster?.isClustered !== false,
-    });
-    successesByJobName.set(message.name, successes);
-  }
-  if (successesByJobName.size === 0) return;
+  const successes = messages.flatMap((message) =>
+    message.kind === 'success' && getRunSource(serverId, message) !== 'task' ? message : [],
+  );
+  if (successes.length === 0) return;
 
   for (const id of getClusterServerIds(serverId)) {
-    resolveAlerts(id, (alert) =>
-      alert.type === 'run_failed'
-        ? getPushedRecoveryTime(alert, successesByJobName.get(alert.jobName) ?? [])
-        : null,
-    );
+    resolveAlerts(id, (alert) => {
+      if (alert.type !== 'run_failed') return null;
+      const runs = successes
+        .filter((success) => canEndFailure(serverId, success, alert))
+        .map(({ run }) => run);
+      return findNextSuccessTime(alert.run, runs);
+    });
   }
 }

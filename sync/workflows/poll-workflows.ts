@@ -1,14 +1,12 @@
-import { attemptAsync, isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 
 import {
   DEFAULT_WORKFLOW_RUN_LIMIT,
   fetchWorkflows,
   type WorkflowListing,
 } from '@/services/daemon/workflows';
-import { getConnectionProblem, hasHttpStatus } from '@/services/transport/request-error';
 import { getAlertWatermarks } from '@/store/alert-watermarks-store';
 import { flushRecords } from '@/store/persistence/records';
-import { getWorkflowOverview, setWorkflowOverview } from '@/store/workflow-overviews-store';
 import {
   deleteWorkflowSnapshots,
   getWorkflowSnapshots,
@@ -21,8 +19,8 @@ import { findCurrentFailure, isRunFinished } from '@/utils/workflows/runs';
 import { raiseWorkflowAlerts } from './raise-alerts';
 import { resolveFailureAlerts, resolveOpenAlerts } from './resolve-alerts';
 import { mayHaveRunChanges, scanRuns } from './scan-runs';
-import { createThrottledClient } from './throttled-client';
 import type { PollContext } from '../polling/poll-context';
+import { createThrottledClient } from '../polling/throttled-client';
 
 const UNSCANNED_STATE = { runs: [], baselineAt: null, scannedRevision: null, hasUnreadRuns: true };
 
@@ -85,27 +83,11 @@ function deleteRemovedWorkflows(serverId: string, listings: WorkflowListing[]): 
   );
 }
 
-/** Such an error gives a partial view, because a failed poll would disable the job actions too. */
-function isEndpointUnusable(error: unknown): boolean {
-  const { kind } = getConnectionProblem(error);
-  return hasHttpStatus(error, 404) || kind === 'not_a_daemon' || kind === 'invalid_response';
-}
-
-function markOverviewIncomplete(serverId: string): void {
-  const overview = getWorkflowOverview(serverId);
-  if (!overview.isIncomplete) setWorkflowOverview(serverId, { ...overview, isIncomplete: true });
-}
-
 /** Updates a server's workflows, and raises and resolves their alerts. */
 export async function pollWorkflows(pollContext: PollContext): Promise<void> {
   const context = { ...pollContext, client: createThrottledClient(pollContext.client) };
   const serverId = context.server.id;
-  const [error, listings] = await attemptAsync(() => fetchWorkflows(context.client));
-  if (!listings) {
-    if (isEndpointUnusable(error)) return markOverviewIncomplete(serverId);
-    throw error;
-  }
-
+  const listings = await fetchWorkflows(context.client);
   const scans = await Promise.all(listings.map((listing) => scanWorkflow(context, listing)));
   const snapshots = scans.filter((snapshot) => snapshot !== null);
   const alertCount = raiseWorkflowAlerts(context, snapshots);

@@ -11,7 +11,7 @@ import { findLaterSuccess, isRunFinished } from '@/utils/workflows/runs';
 import { isTaskFinished } from '@/utils/workflows/task-state';
 
 import { resolveAlerts } from '../alerts/intake';
-import type { PollContext } from '../polling/poll-context';
+import { type PollContext, wasPushedDuringPoll } from '../polling/poll-context';
 
 type GateAlert = Extract<Alert, { type: 'gate_pending' }>;
 type WorkflowAlert = Extract<Alert, { workflowName: string }>;
@@ -64,10 +64,10 @@ async function findGateEndTime(
 }
 
 async function findEndTime(context: PollContext, alert: WorkflowAlert): Promise<number | null> {
-  const { server, startedAt } = context;
+  const { server } = context;
   const snapshot = getWorkflowSnapshots(server.id).get(alert.workflowName);
   if (!snapshot) {
-    const isNewerThanPoll = alert.receivedAt >= startedAt && !alert.sources.includes('poll');
+    const isNewerThanPoll = wasPushedDuringPoll(alert, context);
     return alert.serverId === server.id && !isNewerThanPoll ? getDaemonTime(server.id) : null;
   }
   return alert.type === 'gate_pending'

@@ -1,11 +1,11 @@
 import type { Alert, AlertEvent } from '@/types/alert';
 
+import { DERIVED_START_TOLERANCE_MS } from '../run-identity';
+
 type RunFailedEvent = Extract<AlertEvent, { type: 'run_failed' }>;
 
 /** The daemon reports microseconds, so this covers only floating-point error. */
 const EXACT_START_TOLERANCE_MS = 0.01;
-/** A peer's start time is derived from its end time and duration. */
-const DERIVED_START_TOLERANCE_MS = 5;
 /** A push carries its send time in whole seconds, slightly after the event. */
 const PUSH_TIMESTAMP_TOLERANCE_MS = 5000;
 
@@ -23,6 +23,17 @@ export function getSubjectKey(event: AlertEvent): string {
   }
 }
 
+/** Open alerts with the same key are one incident. */
+export function getIncidentKey(event: AlertEvent): string {
+  return event.type === 'workflow_failed'
+    ? `${event.type}:${event.workflowName}`
+    : getSubjectKey(event);
+}
+
+export function isFailureEvent({ type }: AlertEvent): boolean {
+  return type === 'run_failed' || type === 'workflow_failed';
+}
+
 /** True for an event that each poll reports again until its condition ends. */
 export function isOngoingCondition(event: AlertEvent): boolean {
   if (event.type === 'server_notice') {
@@ -37,7 +48,8 @@ export function getEarliestMatchTime(event: AlertEvent): number {
   return (startedAt ?? event.occurredAt) - PUSH_TIMESTAMP_TOLERANCE_MS;
 }
 
-function isSameRun(first: RunFailedEvent, second: RunFailedEvent): boolean {
+/** Unlike `isSameRun`, it compares reports from different nodes, and from pushes and polls. */
+function isSameFailure(first: RunFailedEvent, second: RunFailedEvent): boolean {
   const isNodeCompatible =
     first.nodeName === second.nodeName || first.nodeName === null || second.nodeName === null;
 
@@ -64,7 +76,8 @@ function isSameRun(first: RunFailedEvent, second: RunFailedEvent): boolean {
 
 /** True if `event` is another report of `alert`. Both must have the same subject key. */
 export function isSameEvent(alert: Alert, event: AlertEvent): boolean {
-  if (alert.type === 'run_failed' && event.type === 'run_failed') return isSameRun(alert, event);
+  if (alert.type === 'run_failed' && event.type === 'run_failed')
+    return isSameFailure(alert, event);
   if (event.type === 'workflow_failed' || event.type === 'gate_pending') return true;
   if (!isOngoingCondition(event)) return alert.occurredAt === event.occurredAt;
 

@@ -1,35 +1,67 @@
-import type { Alert } from '@/types/alert';
+import { MINUTE_MS } from '@/constants/time';
+import type { Alert, RunFailedAlert } from '@/types/alert';
 import type { Cluster } from '@/types/cluster';
 import type { Job } from '@/types/job';
 import type { Run } from '@/types/run';
+import type { WorkflowOverview } from '@/types/workflow';
 
 import { getLatestVerdict } from '../job-status';
 import { createSlaEvent } from './events';
 import { isSameEvent } from './identity';
+import { getRunEndTime } from '../run-identity';
 
-interface PolledState {
+/** Covers the error of the estimated daemon time. */
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
+
+/** `now` is on the daemon's clock. */
+export interface PolledState {
   jobs: ReadonlyMap<string, Job>;
   cluster: Cluster | null;
+  workflows: WorkflowOverview;
   now: number;
 }
 
-type RunFailedAlert = Extract<Alert, { type: 'run_failed' }>;
-
-/** A pushed run's end time is cut to seconds, so it can be earlier than its start time. */
-export function isAfterFailure(run: Run, failedRun: Run): boolean {
-  return (run.endedAt ?? 0) > Math.max(failedRun.startedAt ?? 0, failedRun.endedAt ?? 0);
+/** Returns when the first success among `runs`, which are oldest first, ended the failure. */
+export function findNextSuccessTime(failedRun: Run, runs: readonly Run[]): number | null {
+  const failedAt = getRunEndTime(failedRun);
+  const success = runs.find((run) => run.state === 'succeeded' && getRunEndTime(run) > failedAt);
+  return success ? getRunEndTime(success) : null;
 }
 
-function findLatestSuccess(alert: RunFailedAlert, job: Job, cluster: Cluster | null): Run | null {
-  const node = cluster?.nodes.find(({ name }) => name !== null && name === alert.nodeName);
-  if (job.runsOnEveryNode && node?.jobs) {
-    const lastRun = node.jobs.find(({ name }) => name === job.name)?.lastRun;
-    return lastRun?.state === 'succeeded' ? lastRun : null;
+/** Returns the last run of whichever node can end the failure, if that node's verdict is a success. */
+function findRecoveryRun(alert: RunFailedAlert, job: Job, cluster: Cluster | null): Run | null {
+  const { lastRun } = job;
+  const isPeerFailure = alert.nodeName !== null && alert.nodeName !== cluster?.selfName;
+  if (isPeerFailure && job.runsOnEveryNode) {
+    const peer = cluster?.nodes.find(({ name }) => name === alert.nodeName);
+    // A lost or removed peer reports no success, and its open failure would silence later ones.
+    if (peer ? peer.state !== 'lost' : cluster?.isPartialView) {
+      const peerRun = peer?.jobs?.find(({ name }) => name === job.name)?.lastRun;
+      return peerRun?.state === 'succeeded' ? peerRun : null;
+    }
   }
-  return getLatestVerdict(job) === 'succeeded' ? job.lastRun : null;
+  if (lastRun?.state === 'succeeded') return lastRun;
+  // `recentRuns` lists the paired node's runs only, so it says nothing about a peer's.
+  const isOwnHistory = !isPeerFailure && lastRun?.peerName === null;
+  return isOwnHistory && getLatestVerdict(job) === 'succeeded' ? lastRun : null;
+}
+
+/** Returns when the failure ended, or null if `job` does not show that. */
+export function getFailureRecoveryTime(
+  alert: RunFailedAlert,
+  job: Job,
+  { cluster, now }: Pick<PolledState, 'cluster' | 'now'>,
+): number | null {
+  const recoveryRun = findRecoveryRun(alert, job, cluster);
+  if (!recoveryRun) return null;
+  if (getRunEndTime(recoveryRun) > getRunEndTime(alert.run)) return recoveryRun.endedAt;
+  // After the daemon's clock was set back, a later success has an earlier time.
+  const isInFuture = !cluster?.isClustered && alert.occurredAt > now + CLOCK_TOLERANCE_MS;
+  return isInFuture ? now : null;
 }
 
 function getBreachRecoveryTime(alert: Alert, job: Job, now: number): number | null {
+  if (job.isUnreadable) return null;
   const breach = job.slaBreaches.find(({ check }) => alert.type === `sla_${check}`);
   if (!breach) return now;
   if (!isSameEvent(alert, createSlaEvent(job.name, breach))) return breach.since;
@@ -43,7 +75,8 @@ function getBreachRecoveryTime(alert: Alert, job: Job, now: number): number | nu
 }
 
 /** Returns when a job or quorum alert's condition ended, or null if a poll does not show that. */
-export function getRecoveryTime(alert: Alert, { jobs, cluster, now }: PolledState): number | null {
+export function getRecoveryTime(alert: Alert, state: PolledState): number | null {
+  const { jobs, cluster, now } = state;
   if (alert.type === 'workflow_failed' || alert.type === 'gate_pending') return null;
   if (alert.type === 'server_notice') {
     return alert.notice === 'quorum_lost' && !cluster?.hasQuorum ? null : now;
@@ -51,9 +84,28 @@ export function getRecoveryTime(alert: Alert, { jobs, cluster, now }: PolledStat
 
   const job = jobs.get(alert.jobName);
   if (!job) return now;
-  if (job.isUnreadable) return null;
-  if (alert.type !== 'run_failed') return getBreachRecoveryTime(alert, job, now);
+  return alert.type === 'run_failed'
+    ? getFailureRecoveryTime(alert, job, state)
+    : getBreachRecoveryTime(alert, job, now);
+}
 
-  const success = findLatestSuccess(alert, job, cluster);
-  return success && isAfterFailure(success, alert.run) ? success.endedAt : null;
+/** True if a poll made after the alert's event proves that nobody needs to act on it. */
+export function isAlertObsolete(alert: Alert, state: PolledState): boolean {
+  const { pendingGates, failedWorkflowNames, isIncomplete } = state.workflows;
+  switch (alert.type) {
+    case 'gate_pending':
+      return (
+        !isIncomplete &&
+        !pendingGates.some(
+          ({ workflowName, runKey, taskKey }) =>
+            workflowName === alert.workflowName &&
+            runKey === alert.runKey &&
+            taskKey === alert.taskKey,
+        )
+      );
+    case 'workflow_failed':
+      return !isIncomplete && !failedWorkflowNames.includes(alert.workflowName);
+    default:
+      return getRecoveryTime(alert, state) !== null;
+  }
 }

@@ -1,8 +1,21 @@
 import { DAY_MS } from '@/constants/time';
 import type { Alert } from '@/types/alert';
 
+import { getIncidentKey } from './identity';
+
 const RESOLVED_ALERT_RETENTION_MS = 30 * DAY_MS;
 const MAX_ALERTS_PER_SERVER = 10_000;
+
+/** Repeats go first, so that one flapping job cannot displace the failures of the others. */
+function selectExcessAlerts(alerts: readonly Alert[], excessCount: number): Alert[] {
+  const oldestFirst = [...alerts].sort((first, second) => first.occurredAt - second.occurredAt);
+  const latestByKey = new Map(oldestFirst.map((alert) => [getIncidentKey(alert), alert]));
+  const latestAlerts = new Set(latestByKey.values());
+  return [
+    ...oldestFirst.filter((alert) => !latestAlerts.has(alert)),
+    ...oldestFirst.filter((alert) => latestAlerts.has(alert) && alert.resolvedAt !== null),
+  ].slice(0, excessCount);
+}
 
 /** Returns the alerts to delete: those resolved long ago, then the oldest above the limit. */
 export function selectExpiredAlerts(alerts: readonly Alert[], now: number): Alert[] {
@@ -12,10 +25,6 @@ export function selectExpiredAlerts(alerts: readonly Alert[], now: number): Aler
   const excessCount = alerts.length - expiredAlerts.length - MAX_ALERTS_PER_SERVER;
   if (excessCount <= 0) return expiredAlerts;
 
-  // An open gate or breach is exempt, because each poll would add it again.
-  const oldestAlerts = alerts
-    .filter((alert) => !isExpired(alert))
-    .filter((alert) => alert.resolvedAt !== null || alert.type === 'run_failed')
-    .sort((first, second) => first.occurredAt - second.occurredAt);
-  return [...expiredAlerts, ...oldestAlerts.slice(0, excessCount)];
+  const remainingAlerts = alerts.filter((alert) => !isExpired(alert));
+  return [...expiredAlerts, ...selectExcessAlerts(remainingAlerts, excessCount)];
 }

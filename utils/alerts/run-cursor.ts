@@ -3,7 +3,8 @@ import { isEqual, windowed } from 'es-toolkit';
 import type { Job } from '@/types/job';
 import type { RunState } from '@/types/run';
 
-import { isFailedState } from '../run-state';
+import { getLatestVerdict } from '../job-status';
+import { hasVerdict, isFailedState } from '../run-state';
 
 const INLINE_HISTORY_LENGTH = 20;
 const TAIL_LENGTH = 3;
@@ -39,9 +40,25 @@ function findFirstNewRunIndex(job: Job, { tailDurations }: RunCursor): number | 
 }
 
 /** False only if the job list proves that no run failed after `cursor`. */
-export function mayHaveNewFailures(job: Job, cursor: RunCursor): boolean {
+function mayHaveNewFailures(job: Job, cursor: RunCursor): boolean {
   if (isFailedState(job.lastRun?.state)) return true;
   const firstNewIndex = findFirstNewRunIndex(job, cursor);
   if (firstNewIndex === null && job.recentRuns.length >= INLINE_HISTORY_LENGTH) return true;
   return job.recentRuns.slice(firstNewIndex ?? 0).some((run) => isFailedState(run.state));
+}
+
+export function needsRunList(job: Job, cursor: RunCursor): boolean {
+  if (hasNewRuns(job, cursor)) return mayHaveNewFailures(job, cursor);
+  // A first scan needs the list only to find a failure behind skipped or cancelled runs.
+  return job.lastRun !== null && !hasVerdict(job.lastRun) && getLatestVerdict(job) !== 'succeeded';
+}
+
+/** At pairing, a job starts from its latest run. A job added later starts from the pairing. */
+export function createInitialCursor(job: Job, firstPollAt: number | null): RunCursor {
+  if (firstPollAt !== null) {
+    return { baselineAt: firstPollAt, lastEndedAt: null, tailDurations: [], verdict: undefined };
+  }
+  const lastEndedAt = job.lastRun?.endedAt ?? null;
+  const tailDurations = getTailDurations(job);
+  return { baselineAt: lastEndedAt ?? 0, lastEndedAt, tailDurations, verdict: undefined };
 }

@@ -4,6 +4,16 @@ export function getPeers(cluster: Cluster): ClusterNode[] {
   return cluster.nodes.filter((node) => !node.isSelf);
 }
 
+/** Null for a standalone daemon. */
+export function getOwnNodeName(cluster: Cluster | null): string | null {
+  return cluster?.isClustered ? cluster.selfName : null;
+}
+
+/** A push names its host, which need not be the name of its cluster node. */
+export function getPushedNodeName(host: string | null, cluster: Cluster | null): string | null {
+  return cluster?.isClustered && cluster.nodes.some((node) => node.name === host) ? host : null;
+}
+
 /** True if two servers are nodes of one cluster. Clusters have no name or ID to compare. */
 export function isSameCluster(first: Cluster | null, second: Cluster | null): boolean {
   if (!first?.isClustered || !second?.isClustered) return false;

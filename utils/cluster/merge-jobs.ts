@@ -4,6 +4,7 @@ import type { Cluster, ClusterNode, NodeJob } from '@/types/cluster';
 import type { Job } from '@/types/job';
 import type { Run } from '@/types/run';
 
+import { getLatestVerdict } from '../job-status';
 import { hasVerdict, isFailedState } from '../run-state';
 import { getPeers } from './membership';
 
@@ -15,9 +16,17 @@ function findNewestRun(runs: Run[]): Run | undefined {
   return maxBy(runs, (run) => run.endedAt ?? 0);
 }
 
+/** A lost peer reports no further run, so a later success on the paired node replaces its last. */
+function isSuperseded({ peer, lastRun }: PeerJob, job: Job): boolean {
+  if (peer.state !== 'lost' || getLatestVerdict(job) !== 'succeeded') return false;
+  return (job.lastRun?.endedAt ?? 0) > (lastRun?.endedAt ?? 0);
+}
+
 /** A job that runs on every node is failed while it fails on any. Otherwise the newest run counts. */
 function selectLastRun(job: Job, peerJobs: PeerJob[]): Run | null {
-  const peerRuns = peerJobs.flatMap(({ lastRun }) => lastRun ?? []);
+  const peerRuns = peerJobs
+    .filter((peerJob) => !isSuperseded(peerJob, job))
+    .flatMap(({ lastRun }) => lastRun ?? []);
   const runs = job.lastRun ? [job.lastRun, ...peerRuns] : peerRuns;
   if (!job.runsOnEveryNode) return findNewestRun(runs) ?? null;
 

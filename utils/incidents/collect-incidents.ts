@@ -1,7 +1,8 @@
 import type { Alert } from '@/types/alert';
 import type { Incident, IncidentPhase, IncidentState } from '@/types/incident';
 
-import { getSubjectKey, isOngoingCondition } from '../alerts/identity';
+import { getIncidentKey, isOngoingCondition } from '../alerts/identity';
+import { getRunEndTime } from '../run-identity';
 
 type IncidentAlerts = Pick<Incident, 'alerts' | 'firstAlert' | 'latestAlert'>;
 
@@ -12,12 +13,6 @@ export function isStandaloneNotice(alert: Alert): boolean {
 
 export function isSilenceAlert(alert: Alert): boolean {
   return alert.type === 'server_notice' && alert.notice === 'server_silent';
-}
-
-export function getIncidentKey(alert: Alert): string {
-  return alert.type === 'workflow_failed'
-    ? `${alert.type}:${alert.workflowName}`
-    : getSubjectKey(alert);
 }
 
 export function getAlertJobName(alert: Alert): string | null {
@@ -32,20 +27,8 @@ export function createIncidentState(phase: IncidentPhase, anchorAlert: Alert): I
   return { phase, anchorAlertId: anchorAlert.id, snoozedUntil: null, reminderAt: null };
 }
 
-/** A delayed push may describe a condition that has ended. A poll shows that it has not. */
-function isConfirmed(alert: Alert): boolean {
-  return !alert.isDelayed || alert.sources.includes('poll');
-}
-
-/** A pushed run's end time is cut to seconds, so it can be earlier than its start time. */
 function getEventTime(alert: Alert): number {
-  const startedAt = alert.type === 'run_failed' ? alert.run.startedAt : null;
-  return Math.max(alert.occurredAt, startedAt ?? 0);
-}
-
-function createInitialState(pagingAlerts: Alert[], latestAlert: Alert): IncidentState | null {
-  if (pagingAlerts.length === 0) return null;
-  return createIncidentState(pagingAlerts.some(isConfirmed) ? 'due' : 'unconfirmed', latestAlert);
+  return alert.type === 'run_failed' ? getRunEndTime(alert.run) : alert.occurredAt;
 }
 
 /** Returns `storedState` itself if it still describes the incident. */
@@ -55,17 +38,14 @@ function deriveState(
   alertsById: ReadonlyMap<string, Alert>,
 ): IncidentState | null {
   if (!storedState) {
-    const pendingAlerts = alerts.filter((alert) => alert.isNotificationPending);
-    return createInitialState(pendingAlerts, latestAlert);
+    const isPending = alerts.some((alert) => alert.isNotificationPending);
+    return isPending ? createIncidentState('due', latestAlert) : null;
   }
 
   const anchorAlert = alertsById.get(storedState.anchorAlertId);
   const recoveredAt = anchorAlert?.resolvedAt ?? null;
   // Failures that looked like repeats came after a success, so they are a new incident.
   if (recoveredAt !== null && getEventTime(firstAlert) >= recoveredAt) {
-    return createInitialState(alerts, latestAlert);
-  }
-  if (storedState.phase === 'unconfirmed' && isConfirmed(latestAlert)) {
     return createIncidentState('due', latestAlert);
   }
   // Retention deleted the anchor, or the job recovered on one node while it fails on another.

@@ -4,12 +4,14 @@ import type { ErrorLineReader, Incident, IncidentGroup } from '@/types/incident'
 import type { AppNotification } from '@/types/notification';
 
 import {
+  ALERT_KINDS,
   type ContentContext,
   createGroupNotification,
   createSummaryNotification,
   getReminderId,
 } from './notification-content';
 import type { PagingDecision } from './paging-decision';
+import type { PostRequest, SoundClass } from './sound-limit';
 import { isGateIncident } from '../incidents/collect-incidents';
 import { groupIncidents } from '../incidents/group-incidents';
 
@@ -35,11 +37,19 @@ function selectIncidents(
     .map(({ incident }) => incident);
 }
 
-/** The notifications that should be in the tray now. One that asks for a sound has a `pageId`. */
-export function createLiveNotifications(
+function getSoundClass(pages: Incident[], { isCritical }: IncidentContext): SoundClass {
+  if (pages.some(isGateIncident)) return 'gate';
+  if (pages.some(isCritical)) return 'critical';
+  // A breach does not pass an iOS Focus, so its sound must not delay a failure's, which does.
+  const isBreach = ({ latestAlert }: Incident) => ALERT_KINDS[latestAlert.type] === 'sla_breach';
+  return pages.every(isBreach) ? 'breach' : 'failure';
+}
+
+/** The notifications that should be in the tray now. */
+export function createLiveRequests(
   decisions: PagingDecision[],
   context: IncidentContext,
-): AppNotification[] {
+): PostRequest[] {
   const newPages = new Set(selectIncidents(decisions, 'page'));
   const incidents = [...selectIncidents(decisions, 'show'), ...newPages];
   const groups = groupIncidents(incidents, context.readErrorLine);
@@ -53,20 +63,24 @@ export function createLiveNotifications(
     );
   }
 
-  function addPageId(notification: AppNotification, members: IncidentGroup[]): AppNotification {
-    const pageId = members.flatMap(listSoundingIncidents)[0]?.state?.anchorAlertId ?? null;
-    return { ...notification, pageId };
+  function createRequest(notification: AppNotification, members: IncidentGroup[]): PostRequest {
+    const pages = members.flatMap(listSoundingIncidents);
+    return {
+      notification: { ...notification, pageId: pages[0]?.state?.anchorAlertId ?? null },
+      soundClass: getSoundClass(pages, context),
+      pages,
+    };
   }
 
-  function createSeparateNotification(group: IncidentGroup): AppNotification {
-    return addPageId(createGroupNotification(group, context), [group]);
+  function createGroupRequest(group: IncidentGroup): PostRequest {
+    return createRequest(createGroupNotification(group, context), [group]);
   }
 
   if (otherGroups.length < 2 || otherGroups.flat().length <= MAX_SEPARATE_INCIDENTS) {
-    return groups.map(createSeparateNotification);
+    return groups.map(createGroupRequest);
   }
-  const summary = addPageId(createSummaryNotification(otherGroups, null, context), otherGroups);
-  return [summary, ...gateGroups.map(createSeparateNotification)];
+  const summary = createSummaryNotification(otherGroups, null, context);
+  return [createRequest(summary, otherGroups), ...gateGroups.map(createGroupRequest)];
 }
 
 /** One notification for each time at which held incidents are released. */

@@ -21,7 +21,12 @@ export const ALERT_KINDS: Record<AlertType, NotificationKind> = {
 };
 
 /** A summary takes the first of these kinds that it contains. */
-const URGENT_KINDS: NotificationKind[] = ['run_failed', 'workflow_failed', 'server_notice'];
+const URGENT_KINDS: NotificationKind[] = [
+  'run_failed',
+  'workflow_failed',
+  'server_notice',
+  'gate_pending',
+];
 
 const OUTAGE_TEXTS = {
   phone: {
@@ -106,7 +111,7 @@ export function createSummaryNotification(
     title: `${formatCount(alerts.length, 'problem')} need attention`,
     subtitle: formatShortList(serverIds.flatMap((serverId) => getServerName(serverId) ?? [])),
     body: appendDelay(formatShortList(newestFirstTitles), alerts),
-    category: 'incident',
+    category: alerts.every(({ type }) => type === 'gate_pending') ? null : 'incident',
     target: { type: 'summary', reminderAt },
   };
 }

@@ -7,7 +7,7 @@ import type { PagingHolds, QuietHours } from '@/types/paging';
 
 import { getReleaseTime } from './holds';
 import {
-  createLiveNotifications,
+  createLiveRequests,
   createReminders,
   type IncidentContext,
   type Reminder,
@@ -19,9 +19,9 @@ import {
   getReminderId,
   isPlannedId,
 } from './notification-content';
-import { decidePaging, type PagingDecision } from './paging-decision';
+import { decidePaging, type PagingDecision, postponePage } from './paging-decision';
 import { skipQuietHours } from './quiet-hours';
-import { assignSounds, type PlayedSound } from './sound-limit';
+import { assignSounds, type PlayedSound, type Post, type PostRequest } from './sound-limit';
 import { createStandaloneNotifications } from './standalone-notifications';
 
 /** What the app has handed to the OS. A notification that the user dismissed stays in it. */
@@ -89,31 +89,63 @@ function listRemovedIds(input: PlanInput, signatures: NotificationLedger['signat
   return uniq([...obsoleteIds, ...orphanedIds]);
 }
 
+function createNoticeRequest(notification: AppNotification): PostRequest {
+  return { notification, soundClass: 'notice', pages: [] };
+}
+
+/** Every notification that belongs in the tray now, with the sounds that the rate limit allows. */
+function createPosts(decisions: PagingDecision[], input: PlanInput) {
+  const { pendingAlerts, getHolds, ledger, tray, now } = input;
+  const isHeld = (alert: Alert) => getReleaseTime(getHolds(alert), now) > now;
+  const notices = [
+    ...createOutageNotifications(input),
+    ...createStandaloneNotifications(pendingAlerts, { ...input, isHeld }),
+  ];
+  const requests = [...createLiveRequests(decisions, input), ...notices.map(createNoticeRequest)];
+  return assignSounds(requests, {
+    earlierSounds: ledger.sounds,
+    announcedPageIds: new Set(tray.shown.map(({ pageId }) => pageId)),
+    isPageUnhandled: (pageId) =>
+      decisions.some(
+        ({ presentation, incident }) =>
+          presentation === 'show' && incident.alerts.some(({ id }) => id === pageId),
+      ),
+    now,
+  });
+}
+
+/** A page that got no sound is scheduled with the OS, so it sounds even if the app is suspended. */
+function deferDeniedPages(decisions: PagingDecision[], posts: Post[]): PagingDecision[] {
+  const soundTimes = new Map(
+    posts.flatMap(({ pages, deferredUntil }) =>
+      pages.map((page) => [page, deferredUntil] as const),
+    ),
+  );
+  return decisions.map((decision) => {
+    const soundAt = soundTimes.get(decision.incident);
+    return soundAt ? postponePage(decision.incident, 'deferred', soundAt) : decision;
+  });
+}
+
 /** Returns the changes that bring the OS's notifications in line with alerts, settings and time. */
 export function planNotifications(input: PlanInput): NotificationPlan {
-  const { pendingAlerts, getHolds, ledger, tray, now } = input;
-  const decisions = decideIncidents(input);
-  const live = [...createLiveNotifications(decisions, input), ...createOutageNotifications(input)];
+  const { ledger, tray, now } = input;
+  const initialDecisions = decideIncidents(input);
+  const { posts, sounds } = createPosts(initialDecisions, input);
+  const decisions = deferDeniedPages(initialDecisions, posts);
   const reminders = createReminders(decisions, input);
-  const planned = [...live, ...reminders.map(({ notification }) => notification)];
+  const planned = [...posts, ...reminders]
+    .map(({ notification }) => notification)
+    .filter(({ id }) => isPlannedId(id));
   const signatures = Object.fromEntries(
     planned.map((item) => [item.id, getContentSignature(item)]),
   );
   const hasChanged = (id: string) => signatures[id] !== ledger.signatures[id];
 
-  const isHeld = (alert: Alert) => getReleaseTime(getHolds(alert), now) > now;
-  const { notifications: posts, sounds } = assignSounds(
-    [
-      ...live.filter(({ id, pageId }) => pageId !== null || hasChanged(id)),
-      ...createStandaloneNotifications(pendingAlerts, { ...input, isHeld }),
-    ],
-    ledger.sounds,
-    new Set(tray.shown.map(({ pageId }) => pageId)),
-    now,
-  );
-
   return {
-    posts,
+    posts: posts
+      .map(({ notification }) => notification)
+      .filter(({ id, pageId }) => !isPlannedId(id) || pageId !== null || hasChanged(id)),
     reminders: reminders
       .filter(({ deliverAt }) => deliverAt > now)
       .filter(({ notification: { id } }) => hasChanged(id) || !tray.scheduledIds.includes(id)),

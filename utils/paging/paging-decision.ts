@@ -23,6 +23,23 @@ interface DecisionContext {
   wasReminderDelivered: (reminderAt: number) => boolean;
 }
 
+/** Schedules the incident's page for `releaseAt`, or hides it if that is Infinity. */
+export function postponePage(
+  incident: Incident,
+  phase: 'due' | 'deferred',
+  releaseAt: number,
+): PagingDecision {
+  const { state } = incident;
+  const reminderAt = releaseAt === Infinity ? null : releaseAt;
+  const isUnchanged = !state || (state.phase === phase && state.reminderAt === reminderAt);
+  return {
+    incident,
+    nextState: isUnchanged ? state : { ...state, phase, reminderAt },
+    presentation: reminderAt === null ? 'hide' : 'schedule',
+    expiresAt: releaseAt,
+  };
+}
+
 /** Decides how one open incident is presented, under the mute and quiet hours that apply to it. */
 export function decidePaging(
   incident: Incident,
@@ -38,7 +55,7 @@ export function decidePaging(
   }
 
   const pagedState: IncidentState = { ...state, phase: 'paged', anchorAlertId: latestAlert.id };
-  if (state.phase === 'due' && state.reminderAt !== null && state.reminderAt <= now) {
+  if (state.phase !== 'paged' && state.reminderAt !== null && state.reminderAt <= now) {
     const expiresAt = state.reminderAt + REMINDER_GRACE_MS;
     if (now < expiresAt) return { ...unchanged, presentation: 'schedule', expiresAt };
     if (wasReminderDelivered(state.reminderAt) && !isMuted(holds, now)) {
@@ -47,20 +64,7 @@ export function decidePaging(
   }
 
   const releaseAt = getReleaseTime(holds, Math.max(now, state.snoozedUntil ?? 0));
-  const isHeld = releaseAt > now;
-  if (state.phase === 'unconfirmed') {
-    return isHeld
-      ? { ...unchanged, presentation: 'hide', expiresAt: releaseAt }
-      : { ...unchanged, presentation: 'show' };
-  }
-  if (!isHeld) return { ...unchanged, nextState: pagedState, presentation: 'page' };
+  if (releaseAt <= now) return { ...unchanged, nextState: pagedState, presentation: 'page' };
 
-  const reminderAt = releaseAt === Infinity ? null : releaseAt;
-  const isUnchanged = state.phase === 'due' && state.reminderAt === reminderAt;
-  return {
-    incident,
-    nextState: isUnchanged ? state : { ...state, phase: 'due', reminderAt },
-    presentation: reminderAt === null ? 'hide' : 'schedule',
-    expiresAt: releaseAt,
-  };
+  return postponePage(incident, 'due', releaseAt);
 }

@@ -1,56 +1,76 @@
-import { sortBy } from 'es-toolkit';
-
 import { MINUTE_MS } from '@/constants/time';
+import type { Incident } from '@/types/incident';
 import type { AppNotification } from '@/types/notification';
 
 /** Covers a one-minute storm and the delay of the poll that finds its last failure. */
 const SOUND_WINDOW_MS = 2 * MINUTE_MS;
 const MAX_SOUNDS_PER_WINDOW = 2;
 
-/** Each class has its own limit, so neither a storm nor a test silences a page of another class. */
-type SoundClass = 'gate' | 'incident' | 'notice';
+/** Each class has its own limit, so neither a storm nor a test delays a page of another class. */
+export type SoundClass = 'gate' | 'critical' | 'failure' | 'breach' | 'notice';
+
+/** These arrive in storms, so they make no second sound while the first one's page is unhandled. */
+const THROTTLED_CLASSES: SoundClass[] = ['failure', 'breach'];
 
 export interface PlayedSound {
   soundClass: SoundClass;
+  pageId: string;
   playedAt: number;
 }
 
-function getSoundClass({ kind, category }: AppNotification): SoundClass {
-  if (kind === 'gate_pending') return 'gate';
-  return category === 'incident' ? 'incident' : 'notice';
+export interface PostRequest {
+  /** It asks for a sound if it has a `pageId`. */
+  notification: AppNotification;
+  soundClass: SoundClass;
+  /** The incidents that the sound would announce. */
+  pages: Incident[];
 }
 
-/** A breach does not pass an iOS Focus, so it leaves one sound for a failure, which does. */
-function getSoundLimit({ kind }: AppNotification): number {
-  return kind === 'sla_breach' ? MAX_SOUNDS_PER_WINDOW - 1 : MAX_SOUNDS_PER_WINDOW;
+export interface Post extends PostRequest {
+  /** When the sound is allowed, if the rate limit denies it now. */
+  deferredUntil: number | null;
 }
 
-/**
- * Sets `hasSound` on at most one notification of each class that has a `pageId`, within the rate
- * limit. A page in `announcedPageIds` is already in the tray, so it has made its sound.
- */
+interface SoundContext {
+  earlierSounds: PlayedSound[];
+  /** These pages are already in the tray, so they have made their sound. */
+  announcedPageIds: ReadonlySet<string | null>;
+  /** True while the page is neither resolved, acknowledged, snoozed nor muted. */
+  isPageUnhandled: (pageId: string) => boolean;
+  now: number;
+}
+
+/** Gives a sound to at most one request of each class. The others of that class share it. */
 export function assignSounds(
-  notifications: AppNotification[],
-  earlierSounds: PlayedSound[],
-  announcedPageIds: ReadonlySet<string | null>,
-  now: number,
-): { notifications: AppNotification[]; sounds: PlayedSound[] } {
+  requests: PostRequest[],
+  { earlierSounds, announcedPageIds, isPageUnhandled, now }: SoundContext,
+): { posts: Post[]; sounds: PlayedSound[] } {
   // A sound in the future means that the clock was set back.
-  const sounds = earlierSounds.filter(
+  const recentSounds = earlierSounds.filter(
     ({ playedAt }) => playedAt <= now && now - playedAt < SOUND_WINDOW_MS,
   );
-  const soundedClasses = new Set<SoundClass>();
-  const urgentFirst = sortBy(notifications, [(notification) => -getSoundLimit(notification)]);
+  const newSounds = new Map<SoundClass, PlayedSound>();
 
-  const assignedNotifications = urgentFirst.map((notification) => {
-    const soundClass = getSoundClass(notification);
-    if (notification.pageId === null || soundedClasses.has(soundClass)) return notification;
-    const soundCount = sounds.filter((sound) => sound.soundClass === soundClass).length;
-    if (soundCount >= getSoundLimit(notification)) return notification;
+  function findBlockingSound(soundClass: SoundClass): PlayedSound | undefined {
+    const classSounds = recentSounds.filter((sound) => sound.soundClass === soundClass);
+    if (classSounds.length >= MAX_SOUNDS_PER_WINDOW) return classSounds[0];
+    if (!THROTTLED_CLASSES.includes(soundClass)) return undefined;
+    return classSounds.find(({ pageId }) => isPageUnhandled(pageId));
+  }
 
-    soundedClasses.add(soundClass);
-    sounds.push({ soundClass, playedAt: now });
-    return { ...notification, hasSound: !announcedPageIds.has(notification.pageId) };
+  const posts = requests.map((request): Post => {
+    const { notification, soundClass } = request;
+    const { pageId } = notification;
+    if (pageId === null || newSounds.has(soundClass)) return { ...request, deferredUntil: null };
+
+    const blockingSound = findBlockingSound(soundClass);
+    if (blockingSound) {
+      const deferredUntil = blockingSound.playedAt + SOUND_WINDOW_MS;
+      return { ...request, notification: { ...notification, pageId: null }, deferredUntil };
+    }
+    newSounds.set(soundClass, { soundClass, pageId, playedAt: now });
+    const hasSound = !announcedPageIds.has(pageId);
+    return { ...request, notification: { ...notification, hasSound }, deferredUntil: null };
   });
-  return { notifications: assignedNotifications, sounds };
+  return { posts, sounds: [...recentSounds, ...newSounds.values()] };
 }

@@ -3,6 +3,7 @@ import { groupBy, uniq, uniqBy } from 'es-toolkit';
 import type { Alert } from '@/types/alert';
 import type { AppNotification } from '@/types/notification';
 
+import { isFailureEvent } from '../alerts/identity';
 import { formatCount } from '../format';
 import { type ContentContext, createAlertNotification } from './notification-content';
 import { isStandaloneNotice } from '../incidents/collect-incidents';
@@ -18,7 +19,7 @@ function createNoticeNotifications(alerts: Alert[], context: StandaloneContext):
   const notifications = alerts.flatMap((alert) => {
     if (alert.type !== 'server_notice' || !isStandaloneNotice(alert)) return [];
     // The user asked for a test, so it breaks through. An unreadable alert may be a gate, so it shows.
-    const isSilent = alert.isDelayed || (alert.notice !== 'test' && context.isHeld(alert));
+    const isSilent = alert.notice === 'test' ? alert.isDelayed : context.isHeld(alert);
     const id = `${alert.notice}/${alert.serverId}`;
     return { ...createAlertNotification(id, alert, context), pageId: isSilent ? null : alert.id };
   });
@@ -31,7 +32,7 @@ function createRecoveryNotifications(
   context: StandaloneContext,
 ): AppNotification[] {
   const recoveredAlerts = alerts
-    .filter(({ type }) => type === 'run_failed' || type === 'workflow_failed')
+    .filter(isFailureEvent)
     .filter((alert) => alert.resolvedAt !== null)
     .filter((alert) => !context.hasIncident(alert) && !context.isHeld(alert));
 

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 
 import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import { updateAlertWatermarks } from '@/store/alert-watermarks-store';
@@ -18,6 +18,13 @@ let services;
 function buildFailure(runOverrides = {}, nodeName = null) {
   const run = buildRun({ state: 'failed', startedAt: now, ...runOverrides });
   return createRunFailedEvent('backup', run, nodeName);
+}
+
+/** Adds one failure for each second until now, in polls of 500. */
+function ingestFailures(count) {
+  const events = range(-count, 0).map((index) => buildFailure({ startedAt: now + index * 1000 }));
+  for (const batch of chunk(events, 500)) ingestAlerts(services, server.id, 'poll', batch);
+  return events;
 }
 
 function buildBreach(check, since) {
@@ -156,12 +163,36 @@ describe('retention', () => {
     expect(getAllAlerts()).toMatchObject([{ run: { startedAt: now } }]);
   });
 
-  test('a server keeps its newest 10,000 alerts', () => {
-    const events = range(10_005).map((index) => buildFailure({ startedAt: now + index * 10_000 }));
+  test("a flapping job does not displace another job's failure", () => {
+    const run = buildRun({ state: 'failed', startedAt: now - DAY_MS });
+    ingestEvent('poll', createRunFailedEvent('payroll', run, null));
 
-    ingestAlerts(services, server.id, 'poll', events);
+    ingestFailures(10_005);
+
+    expect(getAllAlerts().filter((alert) => alert.jobName === 'payroll')).toHaveLength(1);
+  });
+
+  test("a flapping job's deleted alerts do not block another job's late push", () => {
+    ingestFailures(10_005);
+    const run = buildRun({ state: 'failed', startedAt: now - DAY_MS });
+
+    expect(ingestEvent('push', createRunFailedEvent('payroll', run, null))).toBeDefined();
+  });
+
+  test('a deleted failure with a time in the future blocks no new one', () => {
+    ingestEvent('poll', buildFailure({ startedAt: now + 365 * DAY_MS }));
+    resolveAlerts(server.id, () => now - 31 * DAY_MS);
+    ingestEvent('poll', buildBreach('late', now));
+
+    expect(ingestEvent('poll', buildFailure({ startedAt: Date.now() }))).toBeDefined();
+  });
+
+  test('a server keeps its newest 10,000 alerts', () => {
+    const events = ingestFailures(10_005);
 
     expect(getAllAlerts()).toHaveLength(10_000);
-    expect(Math.min(...getAllAlerts().map((alert) => alert.run.startedAt))).toBe(now + 50_000);
+    expect(Math.min(...getAllAlerts().map((alert) => alert.run.startedAt))).toBe(
+      events[5].run.startedAt,
+    );
   });
 });

@@ -31,6 +31,9 @@ test('fifty failures and a gate in a minute make at most three sounds, in any or
         if (isSynced) await syncTray();
       }
       await syncTray();
+      expect(tray.getShown()).toHaveLength(2);
+      advanceClock(10 * MINUTE_MS);
+      await syncTray();
 
       expect(tray.getSoundCount()).toBeLessThanOrEqual(3);
       expect(tray.getShown()).toHaveLength(2);
@@ -48,7 +51,7 @@ test('fifty failures and a gate in a minute make at most three sounds, in any or
 
 test('a new incident sounds again once a storm is over', async () => {
   for (const exitCode of range(1, 6)) await pager.reportFailure(`job-${exitCode}`, { exitCode });
-  pager.advanceClock(2 * MINUTE_MS);
+  pager.advanceClock(3 * MINUTE_MS);
   await pager.reportFailure('backup', { exitCode: 99 });
   expect(pager.tray.getShown()).toMatchObject([
     { title: '6 problems need attention', hasSound: true },

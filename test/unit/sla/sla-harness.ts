@@ -51,7 +51,7 @@ export async function createSlaHarness() {
     setCluster(server.id, cluster);
     const checkedJobs = await addLocalBreaches(context, jobs);
     storeJobs(server.id, checkedJobs);
-    updateConditionAlerts(context, cluster);
+    updateConditionAlerts(context);
     updateConnection(server.id, { lastSeenAt: startedAt });
     return checkedJobs;
   }
