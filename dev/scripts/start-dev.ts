@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import concurrently from 'concurrently';
 import { attemptAsync } from 'es-toolkit';
 import QRCode from 'qrcode';
@@ -10,6 +12,7 @@ import { startProxy } from '../proxy/proxy-server';
 
 // The browser keeps its paired servers per origin, so the ports are the same on every run if free.
 const PREFERRED_PORTS = { app: 8081, daemon: 8090, relay: 8787 };
+const READY_CHECK_INTERVAL_MS = 250;
 
 async function choosePort(name: keyof typeof PREFERRED_PORTS, host?: string): Promise<number> {
   const preferredPort = PREFERRED_PORTS[name];
@@ -57,6 +60,19 @@ async function printPairingCode(daemon: FakeDaemon): Promise<void> {
   console.log(`Or this token, which outlasts a restart: ${daemon.token}\n`);
 }
 
+/** Waits for Metro first, so that the printed address works at once. */
+async function printInstructions(appUrl: string, daemon: FakeDaemon): Promise<void> {
+  const isMetroReady = () =>
+    fetch(`${appUrl}/status`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  // An unreferenced timer lets the process exit if Metro fails to start.
+  while (!(await isMetroReady())) await sleep(READY_CHECK_INTERVAL_MS, null, { ref: false });
+  await printPairingCode(daemon);
+  console.log(`Open the app at ${appUrl}. The first load builds it. Press Ctrl-C to stop.\n`);
+}
+
 async function startDevelopment(): Promise<void> {
   const appPort = await choosePort('app', 'localhost');
   const appUrl = `http://localhost:${appPort}`;
@@ -69,13 +85,12 @@ async function startDevelopment(): Promise<void> {
   daemon.onEvent(({ type }) => {
     if (type === 'device_paired') void printPairingCode(daemon);
   });
-  await printPairingCode(daemon);
-  console.log(`Open the app at ${appUrl}. Press Ctrl-C to stop.\n`);
 
   const appCommand = createAppCommand(appPort, proxy.url, relay?.url);
   const { result } = concurrently(relay ? [appCommand, relay.command] : [appCommand], {
     killOthersOn: ['success', 'failure'],
   });
+  void printInstructions(appUrl, daemon);
   const [failure] = await attemptAsync(() => result);
   stopSampleFleet();
   await Promise.all([daemon.close(), proxy.close()]);
