@@ -2,7 +2,7 @@ import { useConnection } from '@/store/connections-store';
 import { isOverServerLimit, useEntitlementStore } from '@/store/entitlement-store';
 import { useServers } from '@/store/servers-store';
 import type { Server } from '@/types/server';
-import { type ActionScope, getPermissionDenial } from '@/utils/action-policy';
+import { type ActionScope, getPermissionDenial } from '@/utils/actions/action-policy';
 
 export function useIsOverServerLimit(serverId: string): boolean {
   const isPro = useEntitlementStore((state) => state.pro);

@@ -3,7 +3,7 @@ import { fetchLedgerResources, fetchResourceHistory } from '@/services/daemon/re
 import { RUN_LIST_LIMIT } from '@/services/daemon/runs';
 import type { Job } from '@/types/job';
 import type { Server } from '@/types/server';
-import { findRunResources, type RunTimes } from '@/utils/resource-runs';
+import { findRunResources, type RunTimes } from '@/utils/runs/resource-runs';
 
 import { useDaemonQuery } from './use-daemon-query';
 

@@ -8,7 +8,7 @@ import { findRunLog, getKeptLogs } from '@/store/kept-logs-store';
 import type { Run } from '@/types/run';
 import type { Server } from '@/types/server';
 import { listPeerRuns } from '@/utils/jobs/run-history';
-import { isSameRun, type RunReference } from '@/utils/run-identity';
+import { isSameRun, type RunReference } from '@/utils/runs/run-identity';
 
 import { useDaemonQuery } from './use-daemon-query';
 

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import type { KeptLog, LogWindow } from '@/types/log';
 import type { Run } from '@/types/run';
 import { selectKeptLines, selectRetainedLogs } from '@/utils/logs/retention';
-import { getRunTimestamp, isSameRun, type RunReference } from '@/utils/run-identity';
+import { getRunTimestamp, isSameRun, type RunReference } from '@/utils/runs/run-identity';
 
 import { createServerCollectionStore } from './persistence/create-server-collection-store';
 

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { ServerStorage } from '@/services/storage/server-storage';
 import type { Server } from '@/types/server';
-import { createSerialQueue } from '@/utils/serial-queue';
+import { createSerialQueue } from '@/utils/async/serial-queue';
 
 export const useServersStore = create<{ servers: Server[] }>(() => ({ servers: [] }));
 

@@ -2,7 +2,7 @@ import { getConnection } from '@/store/connections-store';
 import { isOverServerLimit, useEntitlementStore } from '@/store/entitlement-store';
 import { getServers } from '@/store/servers-store';
 import type { Server } from '@/types/server';
-import { type ActionScope, getPermissionDenial } from '@/utils/action-policy';
+import { type ActionScope, getPermissionDenial } from '@/utils/actions/action-policy';
 
 /** Returns why an action must not be sent, or null. Components use `useActionDenial`. */
 export function getActionDenial(server: Server, scope: ActionScope): string | null {

@@ -2,9 +2,9 @@ import { uniq } from 'es-toolkit';
 
 import type { Job } from '@/types/job';
 
-import { describeProblem } from './diagnosis';
 import { formatCount } from './format';
 import { countLostNodes, hasClusterConflict, isPartialView, type ServerState } from './health';
+import { describeProblem } from './network/diagnosis';
 
 function listPeersWithFailures(jobs: ReadonlyMap<string, Job>): string[] {
   const failedJobs = [...jobs.values()].filter((job) => job.status === 'failed');

@@ -1,7 +1,7 @@
 import type { Job, JobStatus } from '@/types/job';
 import type { RunState } from '@/types/run';
 
-import { hasVerdict, isFailedState } from './run-state';
+import { hasVerdict, isFailedState } from './runs/run-state';
 
 /** Worst first. */
 export const JOB_STATUS_ORDER: readonly JobStatus[] = [
@@ -30,9 +30,9 @@ export function getJobStatus(job: Omit<Job, 'status'>, earlierVerdict?: RunState
   const verdict = getLatestVerdict(job) ?? (job.lastRun ? earlierVerdict : undefined);
   if (isFailedState(verdict) || job.hasHiddenFailure) return 'failed';
 
-  const breachedCheck = JOB_STATUS_ORDER.find((status) =>
-    job.slaBreaches.some((breach) => breach.check === status),
-  );
+  const breachedCheck =
+    job.slaBreaches.length > 0 &&
+    JOB_STATUS_ORDER.find((status) => job.slaBreaches.some((breach) => breach.check === status));
   if (breachedCheck) return breachedCheck;
   if (job.isUnreadable || verdict === 'unknown') return 'unknown';
   if (job.isRunning) return 'running';

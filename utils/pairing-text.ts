@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import type { TransportKind } from '@/types/server';
 
-import { readFingerprint } from './fingerprint';
+import { readFingerprint } from './network/fingerprint';
 import { readServerAddress } from './server-address';
 
 export const MAX_SERVER_NAME_LENGTH = 60;

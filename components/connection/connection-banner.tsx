@@ -13,9 +13,9 @@ import { resetDaemonRoutes } from '@/sync/daemon-clients';
 import { pollServer } from '@/sync/polling/poll-server';
 import type { ConnectionProblem } from '@/types/connection';
 import type { Server } from '@/types/server';
-import { getAddressRoute } from '@/utils/address-slot';
-import { describeProblem, type Diagnosis } from '@/utils/diagnosis';
 import { isDataCurrent, needsRepairing } from '@/utils/health';
+import { getAddressRoute } from '@/utils/network/address-slot';
+import { describeProblem, type Diagnosis } from '@/utils/network/diagnosis';
 import { getRepairingRoute } from '@/utils/routes';
 
 import { ProblemFingerprints } from './fingerprint-text';

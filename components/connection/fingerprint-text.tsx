@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import type { ConnectionProblem } from '@/types/connection';
-import { isCertificateProblem } from '@/utils/connection-problem';
-import { formatFingerprint } from '@/utils/fingerprint';
+import { isCertificateProblem } from '@/utils/network/connection-problem';
+import { formatFingerprint } from '@/utils/network/fingerprint';
 
 export function FingerprintText({ label, fingerprint }: { label: string; fingerprint: string }) {
   return (

@@ -22,7 +22,7 @@ import type { Job } from '@/types/job';
 import type { Server } from '@/types/server';
 import { buildRunHistory } from '@/utils/jobs/run-history';
 import { getServerRoute } from '@/utils/routes';
-import { isFailedState } from '@/utils/run-state';
+import { isFailedState } from '@/utils/runs/run-state';
 
 import { JobActions } from './job-actions';
 import { JobCommand } from './job-command';

@@ -8,7 +8,7 @@ import type { Job } from '@/types/job';
 import type { Server } from '@/types/server';
 import { findRunningPeerName } from '@/utils/jobs/run-history';
 import { getJobRoute } from '@/utils/routes';
-import { getRunRoute } from '@/utils/run-route';
+import { getRunRoute } from '@/utils/runs/run-route';
 
 interface JobLinkProps {
   server: Server;

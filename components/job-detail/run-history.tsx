@@ -13,8 +13,8 @@ import { findRunLog, useKeptLogs } from '@/store/kept-logs-store';
 import type { Run } from '@/types/run';
 import { formatDuration, formatRelativeTime } from '@/utils/format';
 import { describeOutcomeWithNode, formatShortTime } from '@/utils/jobs/job-texts';
-import { getRunTimestamp } from '@/utils/run-identity';
-import { getRunRoute } from '@/utils/run-route';
+import { getRunTimestamp } from '@/utils/runs/run-identity';
+import { getRunRoute } from '@/utils/runs/run-route';
 
 const COLLAPSED_RUN_COUNT = 5;
 

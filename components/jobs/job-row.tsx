@@ -10,7 +10,7 @@ import type { RunSummary } from '@/types/run';
 import type { BoardEntry } from '@/utils/jobs/board';
 import { describeJobState, describeJobTiming } from '@/utils/jobs/job-texts';
 import { getJobRoute } from '@/utils/routes';
-import { isFailedState } from '@/utils/run-state';
+import { isFailedState } from '@/utils/runs/run-state';
 
 import { OutcomeStrip, STRIP_RUN_COUNT } from './outcome-strip';
 

@@ -15,7 +15,7 @@ import { captureRunLog } from '@/sync/kept-logs/capture-logs';
 import type { Run } from '@/types/run';
 import type { Server } from '@/types/server';
 import { selectExcerpt } from '@/utils/logs/error-lines';
-import { getRunRoute } from '@/utils/run-route';
+import { getRunRoute } from '@/utils/runs/run-route';
 
 import { LogLineRow } from './log-line-row';
 import { explainMissingLog } from './missing-log';

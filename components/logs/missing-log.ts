@@ -1,9 +1,10 @@
 import type { IconName } from '@/components/ui/icon';
 import { STALL_TIMEOUT_MS } from '@/constants/log-limits';
-import { describeJobProblem, getNameDenial } from '@/sync/job-actions/action-errors';
+import { getNameDenial } from '@/sync/job-actions/action-errors';
 import type { LogSnapshot } from '@/sync/logs/log-session';
 import type { Job } from '@/types/job';
 import type { Run } from '@/types/run';
+import { describeActionFailure } from '@/utils/actions/action-failure';
 import { formatDuration } from '@/utils/format';
 
 export interface MissingLogExplanation {
@@ -27,7 +28,7 @@ export function explainConnection({ status, problem }: LogState): MissingLogExpl
   return {
     icon: 'cloud-offline-outline',
     title: 'Could not load the log',
-    message: describeJobProblem(problem),
+    message: describeActionFailure(problem, 'view'),
   };
 }
 

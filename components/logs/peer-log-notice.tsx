@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/banner';
 import { useNodeServer } from '@/hooks/use-node-server';
 import type { Run } from '@/types/run';
 import type { Server } from '@/types/server';
-import { getRunRoute } from '@/utils/run-route';
+import { getRunRoute } from '@/utils/runs/run-route';
 
 const PAIR_ACTION = { label: 'Pair a server', onPress: () => router.push('/pair/scan') };
 

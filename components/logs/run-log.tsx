@@ -18,7 +18,7 @@ import { pollServer } from '@/sync/polling/poll-server';
 import type { Run } from '@/types/run';
 import type { Server } from '@/types/server';
 import { getJobRoute } from '@/utils/routes';
-import { isFailedState } from '@/utils/run-state';
+import { isFailedState } from '@/utils/runs/run-state';
 
 import { LogChanges } from './log-changes';
 import { RunDetails } from './run-details';

@@ -10,7 +10,7 @@ import type { LogSnapshot } from '@/sync/logs/log-session';
 import type { KeptLog } from '@/types/log';
 import type { Run } from '@/types/run';
 import type { Server } from '@/types/server';
-import { isFailedState } from '@/utils/run-state';
+import { isFailedState } from '@/utils/runs/run-state';
 
 import { LogViewer } from './log-viewer';
 import { explainMissingLog } from './missing-log';

@@ -11,7 +11,7 @@ import { getCluster } from '@/store/clusters-store';
 import type { Server } from '@/types/server';
 import { findRunningPeerName } from '@/utils/jobs/run-history';
 import { getJobRoute } from '@/utils/routes';
-import type { RunReference } from '@/utils/run-identity';
+import type { RunReference } from '@/utils/runs/run-identity';
 
 import { PeerLogNotice } from './peer-log-notice';
 import { RunDetails } from './run-details';

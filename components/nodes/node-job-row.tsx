@@ -8,7 +8,7 @@ import { StatusBadge } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
 import type { NodeJobEntry } from '@/utils/nodes/node-jobs';
 import { getJobRoute } from '@/utils/routes';
-import { describeRunOutcome } from '@/utils/run-outcome';
+import { describeRunOutcome } from '@/utils/runs/run-outcome';
 
 interface NodeJobRowProps {
   /** The server on which the row opens the job. */

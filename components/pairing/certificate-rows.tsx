@@ -10,7 +10,7 @@ import { COLORS } from '@/constants/theme';
 import { useServices } from '@/contexts/services-context';
 import { inspectCertificate } from '@/services/transport/inspect-certificate';
 import { getConnectionProblem } from '@/services/transport/request-error';
-import { describeProblem } from '@/utils/diagnosis';
+import { describeProblem } from '@/utils/network/diagnosis';
 
 const TRUST_NOTES = {
   payload: 'From the pairing code. Nightjar accepts only this certificate.',

@@ -8,7 +8,7 @@ import { FormField } from '@/components/forms/form-field';
 import { Button } from '@/components/ui/button';
 import { openPairConfirm } from '@/hooks/use-pairing';
 import type { Server } from '@/types/server';
-import type { NearbyServer } from '@/utils/nearby-servers';
+import type { NearbyServer } from '@/utils/network/nearby-servers';
 import { manualEntrySchema } from '@/utils/pairing-forms';
 
 import { NearbyServers } from './nearby-servers';

@@ -8,7 +8,7 @@ import {
   listNearbyServers,
   type NearbyServer,
   type ServiceAdvertisement,
-} from '@/utils/nearby-servers';
+} from '@/utils/network/nearby-servers';
 
 /** Renders nothing until a daemon is found. */
 export function NearbyServers({ onSelect }: { onSelect: (server: NearbyServer) => void }) {

@@ -12,7 +12,7 @@ import type { Job } from '@/types/job';
 import type { ResourceHistory } from '@/types/resources';
 import type { Run } from '@/types/run';
 import type { Server } from '@/types/server';
-import { hasSameStart, type RunTimes } from '@/utils/resource-runs';
+import { hasSameStart, type RunTimes } from '@/utils/runs/resource-runs';
 
 import { RunCharts, type RunChartsProps } from './run-charts';
 import { RunPicker } from './run-picker';

@@ -10,7 +10,7 @@ import type { RunResources } from '@/types/resources';
 import type { Server } from '@/types/server';
 import { buildRunCharts } from '@/utils/charts/sample-charts';
 import { formatBytes, formatDuration } from '@/utils/format';
-import { findRunResources, type RunTimes } from '@/utils/resource-runs';
+import { findRunResources, type RunTimes } from '@/utils/runs/resource-runs';
 
 export interface RunChartsProps {
   server: Server;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconOnlyButton } from '@/components/ui/icon-only-button';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
-import type { RunTimes } from '@/utils/resource-runs';
+import type { RunTimes } from '@/utils/runs/resource-runs';
 
 interface RunPickerProps {
   /** Oldest first. */

@@ -16,7 +16,7 @@ import { useServices } from '@/contexts/services-context';
 import { loadAddressForm } from '@/sync/pairing/address-forms';
 import { removeSecondaryAddress, saveServerAddress } from '@/sync/pairing/edit-server';
 import type { Server } from '@/types/server';
-import { type AddressSlot, getSlotAddress } from '@/utils/address-slot';
+import { type AddressSlot, getSlotAddress } from '@/utils/network/address-slot';
 import {
   type AddressFormInput,
   addressFormSchema,

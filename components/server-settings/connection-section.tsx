@@ -5,7 +5,7 @@ import { TRANSPORT_APPEARANCES } from '@/components/pairing/transport-appearance
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import type { Server, ServerAddress } from '@/types/server';
-import { type AddressSlot, getAddressRoute } from '@/utils/address-slot';
+import { type AddressSlot, getAddressRoute } from '@/utils/network/address-slot';
 import { getRepairingRoute } from '@/utils/routes';
 
 function getAddressRowProps({ baseUrl, transport, certFingerprint, headersRef }: ServerAddress) {

@@ -11,7 +11,7 @@ import { COLORS } from '@/constants/theme';
 import { updateServer } from '@/store/servers-store';
 import { postToast } from '@/store/toast-store';
 import type { Server } from '@/types/server';
-import { readPollSeconds } from '@/utils/poll-interval-text';
+import { readPollSeconds } from '@/utils/polling/poll-interval-text';
 
 const SAVE_DELAY_MS = 400;
 

@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import type { Run } from '@/types/run';
 import { formatDuration } from '@/utils/format';
-import { getRunTimestamp } from '@/utils/run-identity';
-import { getRunRoute } from '@/utils/run-route';
+import { getRunTimestamp } from '@/utils/runs/run-identity';
+import { getRunRoute } from '@/utils/runs/run-route';
 import { getUsualDuration } from '@/utils/trends/usual-duration';
 
 interface SlowRunRowProps {

@@ -14,7 +14,7 @@ import type { Server } from '@/types/server';
 import type { ScheduleMatch } from '@/types/trigger';
 import { findPreviousFire } from '@/utils/cron/fires';
 import { formatZonedTime, getPhoneZone, toWallTime } from '@/utils/cron/wall-time';
-import { getRunRoute } from '@/utils/run-route';
+import { getRunRoute } from '@/utils/runs/run-route';
 import { getPrediction, type Prediction } from '@/utils/schedule/prediction';
 import { findAdjacentFires } from '@/utils/triggers/missed-run';
 

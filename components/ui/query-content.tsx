@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { getConnectionProblem } from '@/services/transport/request-error';
-import { describeProblem } from '@/utils/diagnosis';
+import { describeProblem } from '@/utils/network/diagnosis';
 
 import { Banner } from './banner';
 import { LoadingState } from './loading-state';

@@ -16,7 +16,7 @@ import { getDaemonClient } from '@/sync/daemon-clients';
 import { recoverRun } from '@/sync/workflows/start-run';
 import type { Server } from '@/types/server';
 import type { WorkflowRun } from '@/types/workflow';
-import { describeActionFailure } from '@/utils/workflows/action-failure';
+import { describeActionFailure } from '@/utils/actions/action-failure';
 import type { TaskGroup } from '@/utils/workflows/task-groups';
 
 import { RecoveryPreview } from './recovery-preview';

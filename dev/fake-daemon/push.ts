@@ -2,8 +2,8 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import type { Envelope } from '@/protocol/envelope';
 import { HttpError, type Reply } from '@/services/demo/api/router';
+import { createSerialQueue } from '@/utils/async/serial-queue';
 import { type Suite, SUITES } from '@/utils/crypto/suites';
-import { createSerialQueue } from '@/utils/serial-queue';
 import { attemptAsync } from 'es-toolkit';
 import { z } from 'zod';
 

@@ -1,5 +1,5 @@
 import type { ServerDiscovery } from '@/services/device/server-discovery';
-import type { ServiceAdvertisement } from '@/utils/nearby-servers';
+import type { ServiceAdvertisement } from '@/utils/network/nearby-servers';
 import { createStore } from 'zustand';
 
 interface MemoryServerDiscovery extends ServerDiscovery {

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { JobActivity } from '@/types/schedule';
-import { isFailedState } from '@/utils/run-state';
+import { isFailedState } from '@/utils/runs/run-state';
 
 import type { DaemonClient } from './client';
 import { mapRunState, RUN_LIST_LIMIT } from './runs';

@@ -8,8 +8,12 @@ import {
 import { type JsonRequest, requestJson } from '@/services/transport/request-json';
 import type { TransportTarget } from '@/services/transport/transport';
 import type { ConnectionProblem } from '@/types/connection';
-import { refineClockOffset } from '@/utils/clock-offset';
-import { isAddressFailure, isNetworkFailure, isUnsentFailure } from '@/utils/connection-problem';
+import { refineClockOffset } from '@/utils/network/clock-offset';
+import {
+  isAddressFailure,
+  isNetworkFailure,
+  isUnsentFailure,
+} from '@/utils/network/connection-problem';
 
 import type { BodyParser, DaemonClient } from './client';
 import type { DaemonEndpoint } from './client-identity';

@@ -3,7 +3,7 @@ import { attemptAsync, withTimeout } from 'es-toolkit';
 import { getConnectionProblem } from '@/services/transport/request-error';
 import type { Transport } from '@/services/transport/transport';
 import type { ConnectionProblem } from '@/types/connection';
-import { isAddressFailure, isCertificateProblem } from '@/utils/connection-problem';
+import { isAddressFailure, isCertificateProblem } from '@/utils/network/connection-problem';
 
 import { type DaemonEndpoint, verifyDaemonIdentity } from './client-identity';
 

@@ -5,7 +5,7 @@ import {
 } from '@inthepocket/react-native-service-discovery';
 import { noop } from 'es-toolkit';
 
-import type { ServiceAdvertisement } from '@/utils/nearby-servers';
+import type { ServiceAdvertisement } from '@/utils/network/nearby-servers';
 
 import type { ServerDiscovery } from './server-discovery';
 

@@ -1,4 +1,4 @@
-import type { ServiceAdvertisement } from '@/utils/nearby-servers';
+import type { ServiceAdvertisement } from '@/utils/network/nearby-servers';
 
 export interface ServerDiscovery {
   /** Reports the current `_cronstable._tcp` services after each change. Returns its stop function. */

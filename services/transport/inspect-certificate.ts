@@ -1,4 +1,4 @@
-import { isCertificateProblem } from '@/utils/connection-problem';
+import { isCertificateProblem } from '@/utils/network/connection-problem';
 
 import { getConnectionProblem, RequestError } from './request-error';
 import { requestJson } from './request-json';

@@ -1,5 +1,5 @@
 import type { RecordStorage } from '@/services/storage/record-storage';
-import { coalesceCalls } from '@/utils/serial-queue';
+import { coalesceCalls } from '@/utils/async/serial-queue';
 
 import { useStorageStatusStore } from '../storage-status-store';
 

@@ -8,6 +8,7 @@ import { getJobs } from '@/store/jobs-store';
 import { isDemoOpen } from '@/store/servers-store';
 import type { Job } from '@/types/job';
 import type { Server } from '@/types/server';
+import { createSerialQueue } from '@/utils/async/serial-queue';
 import { diffEvents } from '@/utils/calendar/event-changes';
 import {
   CALENDAR_WINDOW_MS,
@@ -15,7 +16,6 @@ import {
   planCalendarEvents,
 } from '@/utils/calendar/event-drafts';
 import { createTag, type EventScope, isInScope } from '@/utils/calendar/markers';
-import { createSerialQueue } from '@/utils/serial-queue';
 
 /** iOS searches at most four years at a time. */
 const REMOVAL_LOOKBACK_MS = 3 * 365 * DAY_MS;

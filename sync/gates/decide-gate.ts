@@ -12,7 +12,7 @@ import { addRejectedRun } from '@/store/rejected-runs-store';
 import { getServer } from '@/store/servers-store';
 import type { ConnectionProblem } from '@/types/connection';
 import type { GateDecision, GateReference, WorkflowTask } from '@/types/workflow';
-import { describeActionFailure, mayHaveBeenExecuted } from '@/utils/workflows/action-failure';
+import { describeActionFailure, mayHaveBeenExecuted } from '@/utils/actions/action-failure';
 import {
   createAlreadyDecidedResult,
   createDoneResult,

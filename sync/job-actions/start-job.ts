@@ -14,13 +14,9 @@ import { getDaemonTime } from '@/store/connections-store';
 import { recordManualStart } from '@/store/manual-starts-store';
 import type { Job } from '@/types/job';
 import type { Server } from '@/types/server';
+import { describeActionFailure } from '@/utils/actions/action-failure';
 
-import {
-  describeActionError,
-  describeJobProblem,
-  getNameDenial,
-  UNCONFIRMED_MESSAGE,
-} from './action-errors';
+import { describeActionError, getNameDenial, UNCONFIRMED_MESSAGE } from './action-errors';
 import { getActionDenial } from '../action-permission';
 import { getDaemonClient } from '../daemon-clients';
 import { pollServer } from '../polling/poll-server';
@@ -35,7 +31,7 @@ export interface StartResult {
 }
 
 function describeRefusal(error: unknown): string {
-  return `Not started. ${describeJobProblem(getConnectionProblem(error))}`;
+  return `Not started. ${describeActionFailure(getConnectionProblem(error), 'control')}`;
 }
 
 async function hasNewRun(client: DaemonClient, jobName: string, before: JobActivity) {

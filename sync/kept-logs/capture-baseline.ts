@@ -2,8 +2,8 @@ import type { AppServices } from '@/services/app-services';
 import { fetchRuns } from '@/services/daemon/runs';
 import type { Run } from '@/types/run';
 import type { Server } from '@/types/server';
-import { getRunTimestamp } from '@/utils/run-identity';
-import { isFailedState } from '@/utils/run-state';
+import { getRunTimestamp } from '@/utils/runs/run-identity';
+import { isFailedState } from '@/utils/runs/run-state';
 
 import { captureRunLog } from './capture-logs';
 import { getDaemonClient } from '../daemon-clients';

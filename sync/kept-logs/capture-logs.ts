@@ -8,8 +8,8 @@ import { useJobsStore } from '@/store/jobs-store';
 import { findRunLog, getKeptLogs, keepRunLog } from '@/store/kept-logs-store';
 import { getServer, getServers } from '@/store/servers-store';
 import type { Server } from '@/types/server';
+import { coalesceCalls } from '@/utils/async/serial-queue';
 import { createLogBuffer } from '@/utils/logs/log-buffer';
-import { coalesceCalls } from '@/utils/serial-queue';
 
 import { type CaptureTarget, listCaptureTargets } from './capture-targets';
 import { getDaemonClient } from '../daemon-clients';

@@ -1,11 +1,11 @@
-import { orderBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import { getAlerts } from '@/store/alerts-store';
 import { getJobs } from '@/store/jobs-store';
 import { getKeptLogs, selectJobLogs } from '@/store/kept-logs-store';
 import { locateRun } from '@/store/run-location';
 import type { Run } from '@/types/run';
-import { isFailedState } from '@/utils/run-state';
+import { isFailedState } from '@/utils/runs/run-state';
 
 /** Bounds the requests after pairing with a server on which thousands of jobs have failed. */
 const MAX_CAPTURED_JOBS = 100;
@@ -20,7 +20,7 @@ export interface CaptureTarget {
 function listFailureTargets(serverId: string): CaptureTarget[] {
   const alerts = getAlerts(serverId).filter((alert) => alert.type === 'run_failed');
   const latestAlerts = uniqBy(
-    orderBy(alerts, ['occurredAt'], ['desc']),
+    alerts.sort((first, second) => second.occurredAt - first.occurredAt),
     ({ jobName, run }) => run.logSocketPath ?? `${run.peerName}:${jobName}`,
   );
   return latestAlerts.slice(0, MAX_CAPTURED_JOBS).flatMap(({ jobName, run }) => {

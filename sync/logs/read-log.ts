@@ -11,7 +11,7 @@ import type { Run } from '@/types/run';
 import type { LogBuffer } from '@/utils/logs/log-buffer';
 import { getEndIndex } from '@/utils/logs/log-window';
 import { createReplayFilter } from '@/utils/logs/replay';
-import { isSameRun } from '@/utils/run-identity';
+import { isSameRun } from '@/utils/runs/run-identity';
 
 import { withChildController } from './child-controller';
 

@@ -8,7 +8,7 @@ import {
   RUN_RECORDING_DELAY_MS,
 } from '@/services/daemon/job-activity';
 import type { Run } from '@/types/run';
-import { getRunTimestamp, isSameRun } from '@/utils/run-identity';
+import { getRunTimestamp, isSameRun } from '@/utils/runs/run-identity';
 
 /** Tracks the newest instance in `initial`, which is the one whose log the daemon streams. */
 export function trackInstance(client: DaemonClient, jobName: string, initial: JobActivity) {

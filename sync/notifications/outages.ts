@@ -12,7 +12,7 @@ import { createNoticeEvent } from '@/utils/alerts/events';
 import { isSilenceAlert } from '@/utils/incidents/collect-incidents';
 import type { AppOutage } from '@/utils/paging/notification-content';
 import { addFailedAttempt, isSilenceAlertOn } from '@/utils/paging/outage';
-import { getPollDelayMs } from '@/utils/poll-interval';
+import { getPollDelayMs } from '@/utils/polling/poll-interval';
 import { readServerAddress } from '@/utils/server-address';
 
 import { ingestAlerts, resolveAlerts } from '../alerts/intake';

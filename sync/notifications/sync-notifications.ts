@@ -4,12 +4,12 @@ import type { AppServices } from '@/services/app-services';
 import { updateAlerts } from '@/store/alerts-store';
 import { useNotificationLedgerStore } from '@/store/notification-ledger-store';
 import { flushRecords } from '@/store/persistence/records';
+import { coalesceCalls } from '@/utils/async/serial-queue';
 import {
   type NotificationPlan,
   type PlanInput,
   planNotifications,
 } from '@/utils/paging/notification-plan';
-import { coalesceCalls } from '@/utils/serial-queue';
 
 import { storeDecidedStates, storeDerivedStates } from './incident-states';
 import { trackOutages } from './outages';

@@ -3,7 +3,7 @@ import { flushRecords } from '@/store/persistence/records';
 import { deleteOrphanedRecords } from '@/store/persistence/server-records';
 import { removeServer, updateServer } from '@/store/servers-store';
 import type { Server } from '@/types/server';
-import { type AddressSlot, getSlotAddress } from '@/utils/address-slot';
+import { type AddressSlot, getSlotAddress } from '@/utils/network/address-slot';
 import type { AddressFormValues } from '@/utils/pairing-forms';
 
 import { moveAlertsToPeer } from '../alerts/cluster-alerts';

@@ -1,6 +1,6 @@
 import { RequestError } from '@/services/transport/request-error';
 import type { ConnectionProblem } from '@/types/connection';
-import { describeProblem, type Diagnosis } from '@/utils/diagnosis';
+import { describeProblem, type Diagnosis } from '@/utils/network/diagnosis';
 
 const REASON_DIAGNOSES = {
   duplicate_address: {

@@ -5,8 +5,8 @@ import { canAddServer } from '@/store/entitlement-store';
 import type { PairingDraft } from '@/store/pairing-store';
 import { addServer, getServer, updateServer } from '@/store/servers-store';
 import type { Server, ServerAddress } from '@/types/server';
+import { createSerialQueue } from '@/utils/async/serial-queue';
 import type { PairingFormValues } from '@/utils/pairing-forms';
-import { createSerialQueue } from '@/utils/serial-queue';
 
 import { leaveDemo } from '../demo';
 import { changeServerSecrets } from '../server-secrets';

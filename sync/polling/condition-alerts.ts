@@ -7,7 +7,7 @@ import { createNoticeEvent, createRunFailedEvent, createSlaEvent } from '@/utils
 import { getRecoveryTime, type PolledState } from '@/utils/alerts/recovery';
 import { getOwnNodeName, getPeers } from '@/utils/cluster/membership';
 import { isSilenceAlert } from '@/utils/incidents/collect-incidents';
-import { isFailedState } from '@/utils/run-state';
+import { isFailedState } from '@/utils/runs/run-state';
 
 import { indexOpenFailures } from './open-failures';
 import { type PollContext, wasPushedDuringPoll } from './poll-context';

@@ -4,7 +4,7 @@ import type { RunFailedAlert } from '@/types/alert';
 import type { Job } from '@/types/job';
 import { getFailureRecoveryTime } from '@/utils/alerts/recovery';
 import { getLatestVerdict } from '@/utils/job-status';
-import { isFailedState } from '@/utils/run-state';
+import { isFailedState } from '@/utils/runs/run-state';
 
 /** The open failures on every saved node of the cluster, by job name. */
 export function indexOpenFailures(serverId: string): Map<string, RunFailedAlert[]> {

@@ -4,7 +4,7 @@ import type { AppServices } from '@/services/app-services';
 import { getConnection } from '@/store/connections-store';
 import { getServers, useServersStore } from '@/store/servers-store';
 import type { Server } from '@/types/server';
-import { getPollDelayMs } from '@/utils/poll-interval';
+import { getPollDelayMs } from '@/utils/polling/poll-interval';
 
 import { pollServer } from './poll-server';
 

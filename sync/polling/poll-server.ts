@@ -6,8 +6,8 @@ import { getAlertWatermarks, updateAlertWatermarks } from '@/store/alert-waterma
 import { getConnection, updateConnection } from '@/store/connections-store';
 import { getServer, getServers } from '@/store/servers-store';
 import { markOverviewIncomplete } from '@/store/workflow-overviews-store';
+import { coalesceCalls } from '@/utils/async/serial-queue';
 import { waitWithTimeout } from '@/utils/async/timeout';
-import { coalesceCalls } from '@/utils/serial-queue';
 
 import { getDaemonClient } from '../daemon-clients';
 import { PARTIAL_RESULT_DELAY_MS, pollJobs } from './poll-jobs';

@@ -20,7 +20,7 @@ import {
 } from '@/utils/alerts/run-cursor';
 import { getOwnNodeName } from '@/utils/cluster/membership';
 import { getLatestVerdict } from '@/utils/job-status';
-import { hasVerdict, isFailedState } from '@/utils/run-state';
+import { hasVerdict, isFailedState } from '@/utils/runs/run-state';
 
 import type { PollContext } from './poll-context';
 import { createThrottledClient } from './throttled-client';

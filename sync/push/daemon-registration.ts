@@ -21,9 +21,9 @@ import {
 import { getServer } from '@/store/servers-store';
 import type { PushRegistration } from '@/types/push';
 import type { Server } from '@/types/server';
+import { createSerialQueue } from '@/utils/async/serial-queue';
 import { getKeyFingerprint } from '@/utils/crypto/fingerprint';
 import { selectSuite } from '@/utils/crypto/suites';
-import { createSerialQueue } from '@/utils/serial-queue';
 
 import { getDaemonClient } from '../daemon-clients';
 import { getDeviceIdentity } from '../device-identity';

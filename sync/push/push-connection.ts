@@ -8,7 +8,7 @@ import {
   recordRelaySuccess,
   resetRelayStatus,
 } from '@/store/relay-status-store';
-import { coalesceCalls } from '@/utils/serial-queue';
+import { coalesceCalls } from '@/utils/async/serial-queue';
 
 import { receiveAlerts } from './receive-alerts';
 import { createChannel, getActiveRelayUrl, requestRelay } from './relay-access';

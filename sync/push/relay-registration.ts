@@ -6,7 +6,7 @@ import type { AppServices } from '@/services/app-services';
 import { useEntitlementStore } from '@/store/entitlement-store';
 import { getPushServers } from '@/store/push-registrations-store';
 import { useRelaySettingsStore } from '@/store/relay-settings-store';
-import { coalesceCalls } from '@/utils/serial-queue';
+import { coalesceCalls } from '@/utils/async/serial-queue';
 
 import { saveQuota } from './quota';
 import { getActiveRelayUrl, requestRelay } from './relay-access';

@@ -4,7 +4,7 @@ import type { AppServices } from '@/services/app-services';
 import type { WidgetService } from '@/services/device/widgets';
 import { getServers } from '@/store/servers-store';
 import type { WidgetContent } from '@/types/widget';
-import { coalesceCalls } from '@/utils/serial-queue';
+import { coalesceCalls } from '@/utils/async/serial-queue';
 import { createNoticeContent } from '@/utils/widgets/widget-content';
 
 import { ensureStoresLoaded } from '../store-loading';

@@ -9,7 +9,7 @@ import { getDaemonTime } from '@/store/connections-store';
 import { recordManualStart } from '@/store/manual-starts-store';
 import type { Server } from '@/types/server';
 import type { ParameterValue, RecoveryPlan, WorkflowRun } from '@/types/workflow';
-import { describeActionFailure, mayHaveBeenExecuted } from '@/utils/workflows/action-failure';
+import { describeActionFailure, mayHaveBeenExecuted } from '@/utils/actions/action-failure';
 
 import { getActionDenial } from '../action-permission';
 import { getDaemonClient } from '../daemon-clients';

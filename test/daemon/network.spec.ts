@@ -5,7 +5,7 @@ import path from 'node:path';
 import { TEST_TOKENS } from '@/dev/cronstable/test-tokens';
 import { nodeTransport } from '@/dev/node-transport';
 import { requestJson } from '@/services/transport/request-json';
-import { formatFingerprint } from '@/utils/fingerprint';
+import { formatFingerprint } from '@/utils/network/fingerprint';
 
 import { expect, test } from '../support/browser-test';
 import { createCertificate } from '../support/certificates';

@@ -1,4 +1,4 @@
-import { formatFingerprint } from '@/utils/fingerprint';
+import { formatFingerprint } from '@/utils/network/fingerprint';
 
 import { createCertificate } from '../support/certificates';
 import { expect, test } from '../support/fake-daemon-test';

@@ -9,7 +9,7 @@ import { requestJson } from '@/services/transport/request-json';
 import { getConnection } from '@/store/connections-store';
 import { getJobs } from '@/store/jobs-store';
 import { pollServer } from '@/sync/polling/poll-server';
-import { describeProblem } from '@/utils/diagnosis';
+import { describeProblem } from '@/utils/network/diagnosis';
 
 import {
   answerAsDaemon,

@@ -4,7 +4,7 @@ import type { Run } from '@/types/run';
 import type { GateReference } from '@/types/workflow';
 
 import { formatDuration } from '../format';
-import { describeRunOutcome } from '../run-outcome';
+import { describeRunOutcome } from '../runs/run-outcome';
 
 const NOTICE_TEXTS: Record<ServerNotice, { title: string; body: string }> = {
   quorum_lost: {

@@ -1,6 +1,6 @@
 import type { Alert, AlertEvent } from '@/types/alert';
 
-import { DERIVED_START_TOLERANCE_MS } from '../run-identity';
+import { DERIVED_START_TOLERANCE_MS } from '../runs/run-identity';
 
 type RunFailedEvent = Extract<AlertEvent, { type: 'run_failed' }>;
 

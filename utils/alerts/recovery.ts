@@ -8,7 +8,7 @@ import type { WorkflowOverview } from '@/types/workflow';
 import { getLatestVerdict } from '../job-status';
 import { createSlaEvent } from './events';
 import { isSameEvent } from './identity';
-import { getRunEndTime } from '../run-identity';
+import { getRunEndTime } from '../runs/run-identity';
 
 /** Covers the error of the estimated daemon time. */
 const CLOCK_TOLERANCE_MS = MINUTE_MS;

@@ -4,7 +4,7 @@ import type { Job } from '@/types/job';
 import type { RunState } from '@/types/run';
 
 import { getLatestVerdict } from '../job-status';
-import { hasVerdict, isFailedState } from '../run-state';
+import { hasVerdict, isFailedState } from '../runs/run-state';
 
 const INLINE_HISTORY_LENGTH = 20;
 const TAIL_LENGTH = 3;
@@ -26,7 +26,7 @@ export function getTailDurations(job: Job): (number | null)[] {
 
 export function hasNewRuns(job: Job, cursor: RunCursor): boolean {
   const hasSameLastRun = (job.lastRun?.endedAt ?? null) === cursor.lastEndedAt;
-  return !hasSameLastRun || !isEqual(getTailDurations(job), cursor.tailDurations);
+  return !hasSameLastRun || getTailDurations(job).join() !== cursor.tailDurations.join();
 }
 
 /** Returns the index after the cursor's position in `job.recentRuns`, or null if it is not there. */

@@ -5,8 +5,8 @@ import type { Job } from '@/types/job';
 import type { Run } from '@/types/run';
 
 import { getLatestVerdict } from '../job-status';
-import { hasVerdict, isFailedState } from '../run-state';
 import { getPeers } from './membership';
+import { hasVerdict, isFailedState } from '../runs/run-state';
 
 interface PeerJob extends NodeJob {
   peer: ClusterNode;

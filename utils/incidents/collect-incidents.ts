@@ -2,7 +2,7 @@ import type { Alert } from '@/types/alert';
 import type { Incident, IncidentPhase, IncidentState } from '@/types/incident';
 
 import { getIncidentKey, isOngoingCondition } from '../alerts/identity';
-import { getRunEndTime } from '../run-identity';
+import { getRunEndTime } from '../runs/run-identity';
 
 type IncidentAlerts = Pick<Incident, 'alerts' | 'firstAlert' | 'latestAlert'>;
 

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@/constants/time';
 import type { Alert } from '@/types/alert';
 import type { ErrorLineReader, Incident, IncidentGroup } from '@/types/incident';
 
-import { describeRunOutcome } from '../run-outcome';
+import { describeRunOutcome } from '../runs/run-outcome';
 
 /** How long after a group's first failure another job can join it. */
 const ERROR_LINE_WINDOW_MS = 15 * MINUTE_MS;

@@ -4,8 +4,8 @@ import type { Alert } from '@/types/alert';
 import type { IncidentGroup } from '@/types/incident';
 
 import { formatCount } from '../format';
-import { describeRunOutcome } from '../run-outcome';
 import { getAlertJobName } from './collect-incidents';
+import { describeRunOutcome } from '../runs/run-outcome';
 
 const LISTED_ITEM_COUNT = 3;
 

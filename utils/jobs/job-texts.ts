@@ -7,8 +7,8 @@ import type { Run } from '@/types/run';
 
 import { describeSlaBreach } from '../alerts/events';
 import { formatDuration, formatRelativeTime } from '../format';
-import { describeRunOutcome } from '../run-outcome';
-import { isFailedState } from '../run-state';
+import { describeRunOutcome } from '../runs/run-outcome';
+import { isFailedState } from '../runs/run-state';
 import { getPrediction, listActiveFires } from '../schedule/prediction';
 
 /** For example `21:05` today, and `Sat 9 Jan, 21:05` on another day. */

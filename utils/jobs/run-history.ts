@@ -5,7 +5,7 @@ import type { Job } from '@/types/job';
 import type { Run } from '@/types/run';
 
 import { getPeers } from '../cluster/membership';
-import { isSameRun } from '../run-identity';
+import { isSameRun } from '../runs/run-identity';
 
 function findNodeJob(node: ClusterNode, jobName: string): NodeJob | undefined {
   return node.jobs?.find(({ name }) => name === jobName);

@@ -6,7 +6,7 @@ import type { KeptLog, LogWindow } from '@/types/log';
 import { findFirstErrorIndex } from './error-lines';
 import { takeLastLines } from './log-window';
 import { formatCount } from '../format';
-import { isFailedState } from '../run-state';
+import { isFailedState } from '../runs/run-state';
 
 /** Approximate lengths of the JSON around a line's text and around a log's lines. */
 const LINE_OVERHEAD = 30;

@@ -6,8 +6,8 @@ import type { Run } from '@/types/run';
 import { findFirstErrorIndex } from './error-lines';
 import { formatLogText, getPlainText } from './log-line';
 import { formatDuration } from '../format';
-import { describeRunOutcome } from '../run-outcome';
-import { isFailedState } from '../run-state';
+import { describeRunOutcome } from '../runs/run-outcome';
+import { isFailedState } from '../runs/run-state';
 
 const SHARED_LINE_COUNT = 20;
 

@@ -5,7 +5,7 @@ import type { Job, JobStatus } from '@/types/job';
 
 import { formatCount } from '../format';
 import { JOB_STATUS_ORDER } from '../job-status';
-import { hasVerdict, isFailedState } from '../run-state';
+import { hasVerdict, isFailedState } from '../runs/run-state';
 
 export interface NodeJobEntry extends NodeJob {
   /** Null if the job has not run on the node. */

@@ -1,6 +1,6 @@
 import type { ConnectionProblem } from '@/types/connection';
 
-import { describeProblem } from '../diagnosis';
+import { describeProblem } from '../network/diagnosis';
 
 /** The cause and the next step. `describeProblem` words several causes for a scheduler. */
 export function describeRelayProblem(problem: ConnectionProblem): string {

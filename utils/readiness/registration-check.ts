@@ -1,8 +1,8 @@
 import type { PushRegistration } from '@/types/push';
 import type { Server } from '@/types/server';
 
-import { describeProblem } from '../diagnosis';
 import type { CheckResult, ServerFixAction } from './check';
+import { describeProblem } from '../network/diagnosis';
 import { formatPushConfig } from '../push/daemon-config';
 
 function describeState(

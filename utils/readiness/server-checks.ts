@@ -3,12 +3,12 @@ import { attempt, uniq } from 'es-toolkit';
 import type { PushRegistration, TestAlertResult } from '@/types/push';
 import type { Server } from '@/types/server';
 
-import { describeProblem } from '../diagnosis';
 import { formatDuration, formatRelativeTime } from '../format';
 import type { CheckResult, ReadinessCheck } from './check';
 import { checkRegistration } from './registration-check';
 import type { UnpushedAlert } from './unpushed-alerts';
 import { formatShortList } from '../incidents/incident-text';
+import { describeProblem } from '../network/diagnosis';
 import { formatHookConfig, formatRelayConfig } from '../push/daemon-config';
 
 export interface ServerPushState {

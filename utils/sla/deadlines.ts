@@ -2,9 +2,9 @@ import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 import type { Job, SlaCheck } from '@/types/job';
 
 import { getLatestVerdict } from '../job-status';
-import { isFailedState } from '../run-state';
 import type { JobWatch } from './job-watch';
 import { getLongestRunMs } from './longest-run';
+import { isFailedState } from '../runs/run-state';
 
 export const START_GRACE_MS = MINUTE_MS;
 

@@ -6,9 +6,9 @@ import { DAY_MS } from '@/constants/time';
 import type { RunSummary } from '@/types/run';
 import type { DayTotals, FinishedRun, JobTotals, RunBatch, TimeRange } from '@/types/trend';
 
-import { isFailedState } from '../run-state';
 import { addDuration } from './duration-histogram';
 import { createSingleRunBatch } from './run-batches';
+import { isFailedState } from '../runs/run-state';
 
 export const TOTALS_RETENTION_MS = 31 * DAY_MS;
 export const MAX_RANGE_COUNT = 32;

@@ -7,7 +7,7 @@ import type { Job } from '@/types/job';
 import type { Run, RunSummary } from '@/types/run';
 import type { FinishedRun, RunBatch } from '@/types/trend';
 
-import { hasVerdict } from '../run-state';
+import { hasVerdict } from '../runs/run-state';
 
 /** Covers the duration of a request and the error in the estimate of the daemon's clock. */
 const CLOCK_MARGIN_MS = MINUTE_MS;

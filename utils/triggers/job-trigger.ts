@@ -7,8 +7,8 @@ import type { LaunchRecords, ManualStart, Trigger, TriggerKind } from '@/types/t
 
 import { describeExpression } from '../cron/describe';
 import { formatDuration, formatExactTime } from '../format';
-import { isSameRun } from '../run-identity';
-import { isFailedState } from '../run-state';
+import { isSameRun } from '../runs/run-identity';
+import { isFailedState } from '../runs/run-state';
 import { START_GRACE_MS } from '../sla/deadlines';
 
 const REPORTED_KINDS: readonly TriggerKind[] = ['schedule', 'manual', 'retry', 'dependency', 'api'];

@@ -7,8 +7,8 @@ import { getRunStart } from './job-trigger';
 import { joinWords } from '../cron/describe-days';
 import { findPreviousFire, listFireTimes } from '../cron/fires';
 import { formatWallDate, getCalendarDay, toInstant } from '../cron/wall-time';
-import { describeRunOutcome } from '../run-outcome';
-import { isFailedState } from '../run-state';
+import { describeRunOutcome } from '../runs/run-outcome';
+import { isFailedState } from '../runs/run-state';
 import type { Prediction } from '../schedule/prediction';
 import { START_GRACE_MS } from '../sla/deadlines';
 

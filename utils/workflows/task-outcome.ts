@@ -3,9 +3,9 @@ import { compact } from 'es-toolkit';
 import type { TaskDefinition, TaskState, WorkflowTask } from '@/types/workflow';
 
 import { formatCount, formatDuration, formatRelativeTime } from '../format';
-import { describeRunOutcome } from '../run-outcome';
 import { describeVerdict } from './gates';
 import { isTaskFailed } from './task-state';
+import { describeRunOutcome } from '../runs/run-outcome';
 
 const STATE_DESCRIPTIONS: Partial<Record<TaskState, string>> = {
   pending: 'Not started yet',

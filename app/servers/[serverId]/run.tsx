@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { RunScreen } from '@/components/logs/run-screen';
 import { ServerGuard } from '@/components/server/server-guard';
 import { decodeNameParam } from '@/utils/routes';
-import { parseRunReference, type RunRouteParams } from '@/utils/run-route';
+import { parseRunReference, type RunRouteParams } from '@/utils/runs/run-route';
 
 export default function RunRoute() {
   const params = useLocalSearchParams<RunRouteParams>();

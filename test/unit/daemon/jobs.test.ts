@@ -1,5 +1,5 @@
 import { fetchJobs } from '@/services/daemon/jobs';
-import { describeRunOutcome } from '@/utils/run-outcome';
+import { describeRunOutcome } from '@/utils/runs/run-outcome';
 
 import {
   createRecordedClient,

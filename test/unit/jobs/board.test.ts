@@ -3,8 +3,8 @@ import { buildBoardEntries, filterEntries, listTagOptions, NO_FILTERS } from '@/
 import { describeJobState, describeNextRun } from '@/utils/jobs/job-texts';
 import { buildRunHistory, findRunningPeerName } from '@/utils/jobs/run-history';
 import { parseTags, tagFormSchema } from '@/utils/jobs/tags';
-import { isSameRun } from '@/utils/run-identity';
-import { getRunRoute, parseRunReference } from '@/utils/run-route';
+import { isSameRun } from '@/utils/runs/run-identity';
+import { getRunRoute, parseRunReference } from '@/utils/runs/run-route';
 
 import { buildCluster, buildJob, buildNode, buildRun } from '../../support/builders';
 

@@ -1,7 +1,7 @@
-import { refineClockOffset } from '@/utils/clock-offset';
-import { listNearbyServers } from '@/utils/nearby-servers';
+import { refineClockOffset } from '@/utils/network/clock-offset';
+import { listNearbyServers } from '@/utils/network/nearby-servers';
 import { addressFormSchema, manualEntrySchema } from '@/utils/pairing-forms';
-import { readPollSeconds } from '@/utils/poll-interval-text';
+import { readPollSeconds } from '@/utils/polling/poll-interval-text';
 
 function parseHeaders(...rows) {
   const headers = rows.map(([name, value]) => ({ name, value }));

@@ -1,5 +1,5 @@
 import { getHealth } from '@/utils/health';
-import { getPollDelayMs } from '@/utils/poll-interval';
+import { getPollDelayMs } from '@/utils/polling/poll-interval';
 
 import { buildCluster, buildNode } from '../../support/builders';
 

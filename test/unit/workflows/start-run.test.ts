@@ -29,7 +29,7 @@ test('a trigger whose reply is lost is unconfirmed and not repeated', async () =
 test.each([
   ['dag-trigger-403', {}, '“control” scope'],
   ['dag-trigger-403', { target: 'prod' }, '“params” scope'],
-  ['dag-trigger-404', {}, 'no longer has this workflow'],
+  ['dag-trigger-404', {}, 'no longer has it'],
 ])('the refusal %s with the parameters %j names its cause', async (name, values, cause) => {
   const { daemon, services, server } = await pairWithFakeDaemon();
   const { status, body } = readRecording(name).response;

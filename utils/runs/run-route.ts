@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 
-import { decodeNameParam, encodeNameParam } from './routes';
+import { decodeNameParam, encodeNameParam } from '../routes';
 import type { RunReference } from './run-identity';
 
 export type RunRouteParams = Partial<Record<'job' | 'startedAt' | 'endedAt' | 'node', string>>;

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 
 import { MAX_POLL_SECONDS, MIN_POLL_SECONDS } from '@/constants/limits';
 
-import { getBackoffDelayMs } from './async/backoff';
+import { getBackoffDelayMs } from '../async/backoff';
 
 const MIN_BACKOFF_CEILING_MS = 30_000;
 

@@ -2,8 +2,8 @@ import { upperFirst } from 'es-toolkit';
 
 import type { ConnectionProblem } from '@/types/connection';
 
-import { isUnsentFailure } from '../connection-problem';
-import { describeProblem } from '../diagnosis';
+import { isUnsentFailure } from '../network/connection-problem';
+import { describeProblem } from '../network/diagnosis';
 
 const REFUSAL_KINDS: ConnectionProblem['kind'][] = [
   'token_rejected',
@@ -17,11 +17,11 @@ export function mayHaveBeenExecuted(problem: ConnectionProblem): boolean {
   return !isUnsentFailure(problem) && !REFUSAL_KINDS.includes(problem.kind);
 }
 
-/** Returns one sentence on why an action failed. `scope` is the token scope that it needs. */
+/** Returns one sentence on why a request failed. `scope` is the token scope that it needs. */
 export function describeActionFailure(problem: ConnectionProblem, scope: string): string {
   if (problem.kind === 'scope_missing') return `This access token lacks the “${scope}” scope.`;
   if (problem.kind === 'http_error' && problem.status === 404) {
-    return 'The server no longer has this workflow.';
+    return 'The server no longer has it.';
   }
   if (problem.kind === 'http_error' && problem.detail) return `${upperFirst(problem.detail)}.`;
   return `${describeProblem(problem).title}.`;

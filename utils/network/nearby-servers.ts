@@ -1,7 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
-import { suggestServerName } from './pairing-text';
-import { readServerAddress } from './server-address';
+import { suggestServerName } from '../pairing-text';
+import { readServerAddress } from '../server-address';
 
 const MAX_NEARBY_SERVER_COUNT = 20;
 
