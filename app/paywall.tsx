@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { PlanComparison } from '@/components/pro/plan-comparison';
+import { ProHeader } from '@/components/pro/pro-header';
 import { PurchaseActions } from '@/components/pro/purchase-actions';
 import { Banner } from '@/components/ui/banner';
 import { navigateBack, Screen } from '@/components/ui/screen';
@@ -11,12 +12,14 @@ export default function PaywallRoute() {
   return (
     <Screen title="Nightjar Pro" parentRoute="/">
       <ScrollBody>
-        {reason === 'server-limit' && (
+        {reason === 'server-limit' ? (
           <Banner
             tone="info"
             title="A second server needs Pro"
             message="Nothing is saved yet. Pairing carries on as soon as you have Pro."
           />
+        ) : (
+          <ProHeader />
         )}
         <PlanComparison />
         <PurchaseActions onUnlock={() => navigateBack('/')} />

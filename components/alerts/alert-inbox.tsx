@@ -4,8 +4,9 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListActivity } from '@/components/ui/list-activity';
+import { LIST_PROPS } from '@/components/ui/list-props';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
-import { Text } from '@/components/ui/text';
+import { SectionHeading } from '@/components/ui/section';
 import { useServices } from '@/contexts/services-context';
 import { useClockValue } from '@/hooks/use-now';
 import { useAlertsStore } from '@/store/alerts-store';
@@ -21,15 +22,9 @@ import { AlertRow } from './alert-row';
 import { InboxConnectionBanner } from './inbox-connection-banner';
 import { InboxFilterBar } from './inbox-filter-bar';
 
-/** Anchoring to the first visible row would hide a new alert above it. */
-const NO_SCROLL_ANCHOR = { disabled: true };
-
 function DayHeading({ startsAt }: { startsAt: number }) {
-  return (
-    <Text role="heading" variant="detailStrong" color="muted" className="px-4 pb-2 pt-3">
-      {useClockValue((now) => formatDayHeading(startsAt, now))}
-    </Text>
-  );
+  const title = useClockValue((now) => formatDayHeading(startsAt, now));
+  return <SectionHeading title={title} className="pb-2 pt-3" />;
 }
 
 function renderInboxItem({ item }: { item: InboxItem }) {
@@ -70,6 +65,7 @@ export function AlertInbox() {
       {alerts.length > 0 && <InboxFilterBar filter={filter} onChange={setFilter} />}
       <ListActivity>
         <FlashList
+          {...LIST_PROPS}
           ref={listRef}
           testID="alert-list"
           data={buildInboxItems(alerts, filter)}
@@ -84,8 +80,6 @@ export function AlertInbox() {
             />
           }
           refreshControl={<PullToRefresh onRefresh={() => pollAllServers(services)} />}
-          maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-          indicatorStyle="white"
         />
       </ListActivity>
     </>

@@ -1,25 +1,16 @@
-import { compact } from 'es-toolkit';
 import { Pressable, View } from 'react-native';
 
-import { RelativeTime } from '@/components/ui/relative-time';
+import { IconTile } from '@/components/ui/icon-tile';
 import { SwipeRow } from '@/components/ui/swipe-row';
 import { Text } from '@/components/ui/text';
 import { updateAlerts } from '@/store/alerts-store';
-import { useServer } from '@/store/servers-store';
 import type { Alert } from '@/types/alert';
-import { isStandaloneNotice } from '@/utils/incidents/collect-incidents';
 
-import { AlertIcon, getAlertAppearance } from './alert-icon';
+import { getAlertAppearance } from './alert-appearances';
+import { AlertMetadata } from './alert-metadata';
 import { openAlert } from './open-alert';
 
-function listMarks(alert: Alert): string[] {
-  const resolvedLabel = alert.type === 'gate_pending' ? 'No longer waiting' : 'Resolved';
-  const isResolved = alert.resolvedAt !== null && !isStandaloneNotice(alert);
-  return compact([isResolved && resolvedLabel, alert.isDelayed && 'Arrived late']);
-}
-
 export function AlertRow({ alert }: { alert: Alert }) {
-  const serverName = useServer(alert.serverId)?.name;
   const readAction = {
     label: alert.isRead ? 'Mark unread' : 'Mark read',
     icon: alert.isRead ? 'mail-unread' : 'mail-open',
@@ -29,7 +20,7 @@ export function AlertRow({ alert }: { alert: Alert }) {
 
   // The key keeps an open swipe from moving to another alert when the list recycles the row.
   return (
-    <View className="mx-4 mb-2 overflow-hidden rounded-xl bg-card">
+    <View className="mb-2 overflow-hidden rounded-xl bg-card">
       <SwipeRow key={alert.id} action={readAction}>
         <Pressable
           role="button"
@@ -39,7 +30,7 @@ export function AlertRow({ alert }: { alert: Alert }) {
           onPress={() => openAlert(alert)}
           className="flex-row items-center gap-3 bg-card p-3 active:bg-bar"
         >
-          <AlertIcon {...getAlertAppearance(alert)} />
+          <IconTile {...getAlertAppearance(alert)} />
           <View className="flex-1 gap-0.5">
             <Text variant={alert.isRead ? 'body' : 'bodyStrong'} numberOfLines={3}>
               {alert.title}
@@ -47,12 +38,7 @@ export function AlertRow({ alert }: { alert: Alert }) {
             <Text variant="detail" color="muted" numberOfLines={2}>
               {alert.body}
             </Text>
-            <RelativeTime
-              variant="footnote"
-              prefix={`${[...listMarks(alert), serverName].join(' · ')} · `}
-              timestamp={alert.occurredAt}
-              serverId={alert.serverId}
-            />
+            <AlertMetadata alert={alert} />
           </View>
           {!alert.isRead && (
             <View role="img" aria-label="Unread" className="h-2.5 w-2.5 rounded-full bg-link" />

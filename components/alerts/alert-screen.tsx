@@ -5,6 +5,7 @@ import { GroupedJobs } from '@/components/incidents/grouped-jobs';
 import { IncidentControls } from '@/components/incidents/incident-controls';
 import { IncidentHistory } from '@/components/incidents/incident-history';
 import { JobActions } from '@/components/job-detail/job-actions';
+import { LiveLogLink } from '@/components/job-detail/job-links';
 import { FailureLogExcerpt } from '@/components/logs/failure-log-excerpt';
 import { MuteRow } from '@/components/mute/mute-row';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -52,22 +53,25 @@ function AlertDetails({ server, alert }: { server: Server; alert: Alert }) {
   const group = findAlertGroup(useIncidentGroups(), alert.id);
 
   return (
-    <ScrollBody onRefresh={() => pollServer(services, server.id)}>
-      <ConnectionBanner server={server} />
-      <AlertSummary alert={alert} group={group} />
-      {alert.type === 'run_failed' && (
-        <FailureLogExcerpt server={server} jobName={alert.jobName} run={alert.run} />
-      )}
+    <>
+      <ScrollBody onRefresh={() => pollServer(services, server.id)}>
+        <ConnectionBanner server={server} />
+        <AlertSummary alert={alert} group={group} />
+        {job?.isRunning && <LiveLogLink server={server} job={job} />}
+        {alert.type === 'run_failed' && (
+          <FailureLogExcerpt server={server} jobName={alert.jobName} run={alert.run} />
+        )}
+        {group && <IncidentControls group={group} />}
+        {alert.type === 'run_failed' && (
+          <>
+            <GroupedJobs server={server} jobName={alert.jobName} group={group} />
+            <IncidentHistory alert={alert} />
+          </>
+        )}
+        <RelatedRows alert={alert} />
+      </ScrollBody>
       {job && <JobActions server={server} job={job} hasQuickPause />}
-      {group && <IncidentControls group={group} />}
-      {alert.type === 'run_failed' && (
-        <>
-          <GroupedJobs server={server} jobName={alert.jobName} group={group} />
-          <IncidentHistory alert={alert} />
-        </>
-      )}
-      <RelatedRows alert={alert} />
-    </ScrollBody>
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useGroupAppearance } from '@/components/incidents/use-group-appearance';
 import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
 import { RelativeTime, ToggleableTime } from '@/components/ui/relative-time';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
@@ -10,7 +11,7 @@ import type { IncidentGroup } from '@/types/incident';
 import { isStandaloneNotice } from '@/utils/incidents/collect-incidents';
 import { describeDelay } from '@/utils/incidents/incident-text';
 
-import { AlertIcon, getAlertAppearance } from './alert-icon';
+import { getAlertAppearance } from './alert-appearances';
 
 function GroupBadge({ group }: { group: IncidentGroup }) {
   return <StatusBadge {...useGroupAppearance(group)} />;
@@ -24,7 +25,7 @@ export function AlertSummary({ alert, group }: { alert: Alert; group: IncidentGr
   return (
     <Card testID="alert-summary" className="gap-1 pb-1">
       <View className="flex-row items-center gap-3">
-        <AlertIcon {...getAlertAppearance(alert)} />
+        <IconTile {...getAlertAppearance(alert)} />
         <View className="flex-1">
           <Text variant="label">{alert.body}</Text>
           {alert.isDelayed && (

@@ -17,7 +17,7 @@ export function InboxConnectionBanner() {
   if (serverNames.length === 0) return null;
 
   return (
-    <View className="px-4 pt-2">
+    <View className="pt-2">
       <Banner
         tone="warning"
         icon="cloud-offline"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { MeterBar } from '@/components/ui/meter-bar';
 import { Text } from '@/components/ui/text';
 import { useCalendarProgressStore } from '@/store/calendar-store';
 import { formatCount } from '@/utils/format';
@@ -21,9 +22,8 @@ export function CalendarProgress({ children }: { children: ReactNode }) {
         aria-valuemin={0}
         aria-valuemax={totalCount}
         aria-valuenow={doneCount}
-        className="h-2 overflow-hidden rounded-full bg-line"
       >
-        <View className="h-2 bg-accent" style={{ width: `${(100 * doneCount) / totalCount}%` }} />
+        <MeterBar fraction={doneCount / totalCount} color="link" />
       </View>
       <Text variant="detail" color="muted">
         {doneCount.toLocaleString('en-US')} of {formatCount(totalCount, 'change')}

@@ -70,7 +70,7 @@ export function CalendarSheetRow({ children, ...rowProps }: CalendarSheetRowProp
       <ListRow
         icon="calendar-outline"
         {...rowProps}
-        {...(isDemo && { subtitle: 'The demo leaves your calendar alone', value: undefined })}
+        {...(isDemo && { subtitle: 'Not available in the demo', value: undefined })}
         isDisabled={isDemo}
         onPress={() => openSheet.run()}
       />

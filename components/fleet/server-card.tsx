@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { getDisplayTone } from '@/components/ui/cached-data';
 import { Card } from '@/components/ui/card';
 import { RelativeTime } from '@/components/ui/relative-time';
 import { HEALTH_APPEARANCES } from '@/components/ui/status-appearances';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
 import { useIsOverServerLimit } from '@/hooks/use-action-denial';
+import { useIsInContact } from '@/hooks/use-is-in-contact';
 import { useServerState } from '@/hooks/use-server-state';
 import { useJobs } from '@/store/jobs-store';
 import type { Server } from '@/types/server';
@@ -24,6 +26,7 @@ export function ServerCard({ server }: { server: Server }) {
   const state = useServerState(server);
   const notes = listHealthNotes(state, useJobs(server.id));
   const isReadOnly = useIsOverServerLimit(server.id);
+  const isCached = !useIsInContact(server);
   const { lastSeenAt } = state.connection;
 
   return (
@@ -43,7 +46,10 @@ export function ServerCard({ server }: { server: Server }) {
         <View className="flex-row flex-wrap gap-2">
           {COUNTERS.map(({ key, tone }) => (
             <View key={key} className="grow rounded-lg bg-screen px-3 py-2">
-              <Text variant="title" color={state.jobCounts[key] > 0 ? tone : 'muted'}>
+              <Text
+                variant="title"
+                color={state.jobCounts[key] > 0 ? getDisplayTone(tone, isCached) : 'muted'}
+              >
                 {state.jobCounts[key]}
                 <Text variant="detail" color="muted">{` ${key}`}</Text>
               </Text>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ConfirmationModal } from '@/components/ui/confirmation-modal';
-import { Text } from '@/components/ui/text';
+import { DenialNote } from '@/components/ui/denial-note';
 import { useServices } from '@/contexts/services-context';
 import { useActionDenial } from '@/hooks/use-action-denial';
 import { postToast } from '@/store/toast-store';
@@ -70,11 +70,7 @@ function DecisionButtons({ server, gate }: GateActionsProps) {
           onPress={() => sendDecision('approve')}
         />
       </View>
-      {denial !== null && (
-        <Text variant="footnote" color="muted">
-          {denial}
-        </Text>
-      )}
+      <DenialNote denial={denial} />
       <ConfirmationModal
         isOpen={isConfirming}
         isDestructive

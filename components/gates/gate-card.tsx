@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import { RelativeTime, ToggleableTime } from '@/components/ui/relative-time';
 import { Text } from '@/components/ui/text';
 import { useClockValue } from '@/hooks/use-now';
@@ -35,9 +35,7 @@ export function GateCard({ server, gate }: { server: Server; gate: PendingGate }
   return (
     <Card testID="gate-card" className="gap-3 border border-warning/40">
       <View className="flex-row items-center gap-3">
-        <View className="h-9 w-9 items-center justify-center rounded-lg bg-warning/10">
-          <Icon name="hand-left" size={18} color="warning" />
-        </View>
+        <IconTile icon="hand-left" tone="warning" />
         <View className="flex-1">
           <Text variant="bodyStrong">{gate.taskKey}</Text>
           <RelativeTime prefix="Asked " timestamp={gate.waitingSince} serverId={server.id} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { AlertIcon, type IconAppearance } from '@/components/alerts/alert-icon';
+import { type IconAppearance, IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 
 interface AttentionRowProps {
@@ -29,8 +29,8 @@ export function AttentionRow({
         onPress={() => onPress()}
         className={`min-h-14 flex-1 flex-row items-center gap-3 py-2.5 pl-3 active:opacity-70 ${trailing ? '' : 'pr-3'}`}
       >
-        <AlertIcon {...appearance} />
-        <View className="flex-1">
+        <IconTile {...appearance} />
+        <View className="flex-1 gap-0.5">
           <Text variant="bodyStrong" numberOfLines={3}>
             {title}
           </Text>

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { openAlert } from '@/components/alerts/open-alert';
 import { Button } from '@/components/ui/button';
 import { ConfirmationModal } from '@/components/ui/confirmation-modal';
-import { ExpandableRows } from '@/components/ui/expandable-rows';
-import { ListRow } from '@/components/ui/list-row';
+import { ExpandableList } from '@/components/ui/expandable-list';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useServices } from '@/contexts/services-context';
 import { useActionDenial } from '@/hooks/use-action-denial';
@@ -37,40 +37,42 @@ function renderOtherJobs(group: IncidentGroup, shownJobName: string) {
 export function GroupedJobs({ server, jobName, group }: GroupedJobsProps) {
   const services = useServices();
   const denial = useActionDenial(server, 'control');
-  // A snapshot, so that a job that joins while the question is open is not run unasked.
-  const [askedJobNames, setAskedJobNames] = useState<string[]>([]);
+  // A snapshot, so that a job that joins `group` while the dialog is open is not started.
+  const [pendingJobNames, setPendingJobNames] = useState<string[]>([]);
   const rerun = useMutation({
     mutationFn: (names: string[]) => rerunJobs(services, server, names),
   });
-  const askedCount = formatCount(askedJobNames.length, 'job');
+  const jobCountText = formatCount(pendingJobNames.length, 'job');
 
   return (
     <>
       {rerun.data && <RerunReport serverId={server.id} results={rerun.data} />}
       {group && group.length > 1 && (
         <Section title={`${formatCount(group.length - 1, 'other job')} failed with the same error`}>
-          <ExpandableRows
-            rows={renderOtherJobs(group, jobName)}
-            collapsedCount={3}
-            subject="jobs"
-          />
+          <RowGroup>
+            <ExpandableList
+              rows={renderOtherJobs(group, jobName)}
+              collapsedCount={3}
+              subject="jobs"
+            />
+          </RowGroup>
           <Button
             label="Run all again"
             icon="play-forward"
             variant="secondary"
             isDisabled={denial !== null}
             isLoading={rerun.isPending}
-            onPress={() => setAskedJobNames(listJobNames(group))}
+            onPress={() => setPendingJobNames(listJobNames(group))}
           />
         </Section>
       )}
       <ConfirmationModal
-        isOpen={askedJobNames.length > 0}
-        title={`Run ${askedCount} again?`}
-        message={`This starts ${formatShortList(askedJobNames)} on ${server.name} now. A job that is already running is left alone.`}
-        actionLabel={`Run ${askedCount}`}
-        onAccept={() => rerun.mutate(askedJobNames)}
-        onDismiss={() => setAskedJobNames([])}
+        isOpen={pendingJobNames.length > 0}
+        title={`Run ${jobCountText} again?`}
+        message={`This starts ${formatShortList(pendingJobNames)} on ${server.name} now. A job that is already running is left alone.`}
+        actionLabel={`Run ${jobCountText}`}
+        onAccept={() => rerun.mutate(pendingJobNames)}
+        onDismiss={() => setPendingJobNames([])}
       />
     </>
   );

@@ -17,8 +17,7 @@ export function IncidentControls({ group }: { group: IncidentGroup }) {
       <View className="flex-row flex-wrap gap-2">
         <Button {...statusAction} variant="secondary" className="grow" />
         <Button
-          label="Snooze…"
-          accessibilityLabel="Snooze"
+          label="Snooze"
           icon="alarm-outline"
           variant="secondary"
           className="grow"
@@ -26,8 +25,8 @@ export function IncidentControls({ group }: { group: IncidentGroup }) {
         />
       </View>
       {group.length > 1 && (
-        <Text variant="footnote" color="muted">
-          {`These two apply to the ${formatCount(group.length, 'job')} that failed together.`}
+        <Text variant="footnote" color="muted" className="text-center">
+          {`Applies to the ${formatCount(group.length, 'job')} that failed together.`}
         </Text>
       )}
       <IncidentSheet

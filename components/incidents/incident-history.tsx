@@ -1,6 +1,6 @@
 import { openAlert } from '@/components/alerts/open-alert';
-import { ExpandableRows } from '@/components/ui/expandable-rows';
-import { ListRow } from '@/components/ui/list-row';
+import { ExpandableList } from '@/components/ui/expandable-list';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useAlertsStore } from '@/store/alerts-store';
 import type { Alert } from '@/types/alert';
@@ -18,7 +18,9 @@ export function IncidentHistory({ alert }: { alert: Alert }) {
   ));
   return (
     <Section title={`${formatCount(failures.length, 'failure')} in this incident`}>
-      <ExpandableRows rows={rows} collapsedCount={3} subject="failures" />
+      <RowGroup>
+        <ExpandableList rows={rows} collapsedCount={3} subject="failures" />
+      </RowGroup>
     </Section>
   );
 }

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
-import { getAlertAppearance } from '@/components/alerts/alert-icon';
+import { getAlertAppearance } from '@/components/alerts/alert-appearances';
+import { AlertMetadata } from '@/components/alerts/alert-metadata';
 import { openAlert } from '@/components/alerts/open-alert';
 import { IconOnlyButton } from '@/components/ui/icon-only-button';
-import { RelativeTime } from '@/components/ui/relative-time';
 import { SwipeRow } from '@/components/ui/swipe-row';
 import { Text } from '@/components/ui/text';
-import { useServer } from '@/store/servers-store';
+import { useKeptLogsStore } from '@/store/kept-logs-store';
+import { readErrorLine } from '@/sync/incidents/read-error-line';
 import type { IncidentGroup } from '@/types/incident';
 import { describeGroup } from '@/utils/incidents/incident-text';
 
@@ -15,8 +16,8 @@ import { IncidentSheet, useStatusAction } from './incident-sheet';
 import { useGroupAppearance } from './use-group-appearance';
 
 export function IncidentRow({ group }: { group: IncidentGroup }) {
-  const { serverId, latestAlert } = group[0];
-  const serverName = useServer(serverId)?.name;
+  const { latestAlert } = group[0];
+  const errorLine = useKeptLogsStore(() => readErrorLine(latestAlert));
   const { status, label: statusLabel } = useGroupAppearance(group);
   const statusAction = useStatusAction(group);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -36,16 +37,15 @@ export function IncidentRow({ group }: { group: IncidentGroup }) {
           />
         }
       >
-        <Text variant="detail" color={status === 'open' ? 'muted' : 'info'} numberOfLines={1}>
+        {status === 'open' && errorLine !== null && (
+          <Text variant="detail" color="danger" numberOfLines={2}>
+            {errorLine}
+          </Text>
+        )}
+        <Text variant="detail" color={status === 'open' ? 'muted' : 'info'} numberOfLines={2}>
           {status === 'open' ? body : statusLabel}
         </Text>
-        <RelativeTime
-          variant="footnote"
-          numberOfLines={2}
-          prefix={`${serverName} · `}
-          timestamp={latestAlert.occurredAt}
-          serverId={serverId}
-        />
+        <AlertMetadata alert={latestAlert} />
       </AttentionRow>
       <IncidentSheet
         group={group}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { ALERT_APPEARANCES } from '@/components/alerts/alert-icon';
+import { ALERT_APPEARANCES } from '@/components/alerts/alert-appearances';
 import { openAlert } from '@/components/alerts/open-alert';
 import { RelativeTime } from '@/components/ui/relative-time';
 import { Text } from '@/components/ui/text';

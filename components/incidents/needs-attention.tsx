@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { ExpandableRows } from '@/components/ui/expandable-rows';
+import { ExpandableList } from '@/components/ui/expandable-list';
+import { RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { UNREACHABLE_FAILURE_COUNT } from '@/constants/limits';
 import { MINUTE_MS } from '@/constants/time';
@@ -33,13 +34,15 @@ export function NeedsAttention() {
   const groups = useIncidentGroups();
   const lostServers = useLostServers();
   const now = useNow(MINUTE_MS);
-  const leadAlerts = groups.map(([incident]) => incident.latestAlert);
+  const latestAlerts = groups.map(([incident]) => incident.latestAlert);
 
-  const gateRows = leadAlerts
+  const gateRows = latestAlerts
     .filter((alert) => alert.type === 'gate_pending')
     .map((alert) => <WaitingGateRow key={alert.id} alert={alert} />);
   const serverRows = lostServers.map((server) => {
-    const alert = leadAlerts.filter(isSilenceAlert).find(({ serverId }) => serverId === server.id);
+    const alert = latestAlerts
+      .filter(isSilenceAlert)
+      .find(({ serverId }) => serverId === server.id);
     return <LostContactRow key={server.id} server={server} alert={alert} />;
   });
   const incidentRows = sortByUrgency(groups, now)
@@ -59,7 +62,9 @@ export function NeedsAttention() {
   return (
     <View testID="needs-attention">
       <Section title="Needs attention">
-        <ExpandableRows rows={rows} collapsedCount={COLLAPSED_ROW_COUNT} subject="problems" />
+        <RowGroup>
+          <ExpandableList rows={rows} collapsedCount={COLLAPSED_ROW_COUNT} subject="problems" />
+        </RowGroup>
       </Section>
     </View>
   );

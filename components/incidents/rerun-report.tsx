@@ -1,8 +1,8 @@
 import { partition } from 'es-toolkit';
 import { router } from 'expo-router';
 
-import { ExpandableRows } from '@/components/ui/expandable-rows';
-import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+import { ExpandableList } from '@/components/ui/expandable-list';
+import { ListRow, type ListRowProps, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import type { RerunResult } from '@/sync/incidents/rerun-jobs';
 import { formatCount } from '@/utils/format';
@@ -30,7 +30,9 @@ export function RerunReport({ serverId, results }: { serverId: string; results: 
   ));
   return (
     <Section title={`Started ${startedResults.length} of ${formatCount(results.length, 'job')}`}>
-      <ExpandableRows rows={rows} collapsedCount={5} subject="results" />
+      <RowGroup>
+        <ExpandableList rows={rows} collapsedCount={5} subject="results" />
+      </RowGroup>
     </Section>
   );
 }

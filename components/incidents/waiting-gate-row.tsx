@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { getAlertAppearance } from '@/components/alerts/alert-icon';
+import { getAlertAppearance } from '@/components/alerts/alert-appearances';
+import { AlertMetadata } from '@/components/alerts/alert-metadata';
 import { openAlert } from '@/components/alerts/open-alert';
 import { GateActions } from '@/components/gates/gate-actions';
-import { RelativeTime } from '@/components/ui/relative-time';
 import { Text } from '@/components/ui/text';
 import { useServer } from '@/store/servers-store';
 import { useWorkflowOverview } from '@/store/workflow-overviews-store';
@@ -28,13 +28,7 @@ export function WaitingGateRow({ alert }: { alert: Extract<Alert, { type: 'gate_
         <Text variant="detail" color="muted" numberOfLines={3}>
           {prompt || alert.body}
         </Text>
-        <RelativeTime
-          variant="footnote"
-          numberOfLines={2}
-          prefix={`${server.name} · `}
-          timestamp={alert.occurredAt}
-          serverId={server.id}
-        />
+        <AlertMetadata alert={alert} />
       </AttentionRow>
       <View className="px-3 pb-3">
         <GateActions server={server} gate={alert} />

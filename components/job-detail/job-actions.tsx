@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { Button } from '@/components/ui/button';
 import { ConfirmationModal } from '@/components/ui/confirmation-modal';
-import { Text } from '@/components/ui/text';
+import { DenialNote } from '@/components/ui/denial-note';
 import { useActionDenial } from '@/hooks/use-action-denial';
 import { useJobActions } from '@/hooks/use-job-actions';
 import { useClustersStore } from '@/store/clusters-store';
@@ -29,7 +30,7 @@ interface PendingAction extends ActionConfirmation {
 interface JobActionsProps {
   server: Server;
   job: Job;
-  /** Adds a button that pauses for an hour in one tap. */
+  /** Makes Pause last an hour in one tap, instead of asking for a duration. */
   hasQuickPause?: boolean;
 }
 
@@ -47,64 +48,55 @@ export function JobActions({ server, job, hasQuickPause = false }: JobActionsPro
     else onAccept();
   }
 
+  function startPause(): void {
+    if (hasQuickPause) pause.run(QUICK_PAUSE);
+    else setIsPauseSheetOpen(true);
+  }
+
   const buttonProps = {
     variant: 'secondary',
     className: 'grow',
     isDisabled: denial !== null,
   } as const;
   return (
-    <View className="gap-2">
+    <BottomBar>
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Run now"
-          icon="play"
+          icon={job.isRunning ? undefined : 'play'}
+          variant={job.isRunning ? 'secondary' : 'primary'}
           className="grow"
           isDisabled={startDenial !== null}
           isLoading={start.isPending}
           onPress={() => requestAction('start', start.run)}
         />
-        {hasQuickPause && !job.pause && (
-          <Button
-            {...buttonProps}
-            label="Pause 1 h"
-            isLoading={pause.isPending}
-            onPress={() => requestAction('pause', () => pause.run(QUICK_PAUSE))}
-          />
-        )}
         {job.pause ? (
           <Button
             {...buttonProps}
             label="Resume"
-            icon="refresh"
             isLoading={resume.isPending}
             onPress={() => requestAction('resume', resume.run)}
           />
         ) : (
           <Button
             {...buttonProps}
-            label="Pause…"
-            accessibilityLabel="Pause"
-            icon={hasQuickPause ? undefined : 'pause'}
+            label={hasQuickPause ? 'Pause 1 h' : 'Pause'}
             isLoading={pause.isPending}
-            onPress={() => requestAction('pause', () => setIsPauseSheetOpen(true))}
+            onPress={() => requestAction('pause', startPause)}
           />
         )}
         {job.isRunning && (
           <Button
             {...buttonProps}
             label="Cancel run"
-            icon="stop"
+
             variant="destructive"
             isLoading={cancel.isPending}
             onPress={() => requestAction('cancel', cancel.run)}
           />
         )}
       </View>
-      {startDenial !== null && (
-        <Text variant="detail" color="muted">
-          {startDenial}
-        </Text>
-      )}
+      <DenialNote denial={startDenial} />
 
       <PauseSheet
         isOpen={isPauseSheetOpen}
@@ -120,6 +112,6 @@ export function JobActions({ server, job, hasQuickPause = false }: JobActionsPro
           onDismiss={() => setPending(null)}
         />
       )}
-    </View>
+    </BottomBar>
   );
 }

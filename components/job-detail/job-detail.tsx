@@ -48,9 +48,8 @@ function JobSections({ server, job }: { server: Server; job: Job }) {
     >
       <ConnectionBanner server={server} />
       <JobStatusCard serverId={server.id} job={job} run={failedRun ?? job.lastRun} />
-      <JobActions server={server} job={job} />
-      {job.isRunning && <LiveLogLink server={server} job={job} />}
       <RunProgress server={server} job={job} />
+      {job.isRunning && <LiveLogLink server={server} job={job} />}
       {failedRun && <FailureLogExcerpt server={server} jobName={job.name} run={failedRun} />}
       {job.ownerPeerName !== null && <OwnerLink server={server} job={job} />}
       {job.command !== '' && <JobCommand command={job.command} />}
@@ -91,6 +90,7 @@ export function JobDetail({ server, jobName }: { server: Server; jobName: string
   return (
     <Screen title={jobName || 'Job'} subtitle={server.name} parentRoute={getServerRoute(server.id)}>
       {job ? <JobSections server={server} job={job} /> : <MissingJob server={server} />}
+      {job && <JobActions server={server} job={job} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { PeerLogNotice } from '@/components/logs/peer-log-notice';
+import { useDisplayTone } from '@/components/ui/cached-data';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { useNodeServer } from '@/hooks/use-node-server';
 import { useCluster } from '@/store/clusters-store';
@@ -16,6 +17,7 @@ interface JobLinkProps {
 }
 
 export function LiveLogLink({ server, job }: JobLinkProps) {
+  const tone = useDisplayTone('info');
   const peerName = findRunningPeerName(useCluster(server.id), job.name);
   if (peerName !== null) {
     return <PeerLogNotice server={server} jobName={job.name} peerName={peerName} run={null} />;
@@ -25,7 +27,7 @@ export function LiveLogLink({ server, job }: JobLinkProps) {
       <ListRow
         title="Watch live log"
         icon="terminal-outline"
-        iconColor="info"
+        iconColor={tone}
         onPress={() => router.push(getRunRoute(server.id, job.name, null))}
       />
     </RowGroup>

@@ -17,7 +17,7 @@ const DURATION_OPTIONS = [
   { label: '1 hour', durationMs: HOUR_MS },
   { label: '4 hours', durationMs: 4 * HOUR_MS },
   { label: '8 hours', durationMs: 8 * HOUR_MS },
-  { label: '1 day', durationMs: DAY_MS },
+  { label: '24 hours', durationMs: DAY_MS },
   { label: '7 days', durationMs: 7 * DAY_MS },
   { label: '30 days', durationMs: 30 * DAY_MS },
 ];

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useState } from 'react';
 
-import { Button } from '@/components/ui/button';
+import { useDisplayTone } from '@/components/ui/cached-data';
+import { ExpandableList } from '@/components/ui/expandable-list';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { QueryContent } from '@/components/ui/query-content';
 import { Section } from '@/components/ui/section';
@@ -32,11 +32,12 @@ function RunRow({ serverId, jobName, run }: RunRowProps) {
   );
   const keptLog = findRunLog(useKeptLogs(serverId), jobName, run);
   const { icon, tone } = RUN_STATE_APPEARANCES[run.state];
+  const iconColor = useDisplayTone(tone);
   return (
     <ListRow
       testID="run-row"
       icon={icon}
-      iconColor={tone}
+      iconColor={iconColor}
       title={describeOutcomeWithNode(run)}
       subtitle={compact([timeText, keptLog?.lines.length && 'Log kept']).join(' · ')}
       value={run.durationMs === null ? undefined : formatDuration(run.durationMs)}
@@ -52,28 +53,16 @@ interface RunHistoryProps extends Omit<RunRowProps, 'run'> {
 }
 
 export function RunHistory({ runs, query, ...rowProps }: RunHistoryProps) {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleRuns = isExpanded ? runs : runs.slice(0, COLLAPSED_RUN_COUNT);
+  const rows = runs.map((run) => (
+    <RunRow key={`${run.peerName}:${run.startedAt}:${run.endedAt}`} run={run} {...rowProps} />
+  ));
 
   return (
     <Section title="History">
       {runs.length > 0 && (
         <RowGroup>
-          {visibleRuns.map((run) => (
-            <RunRow
-              key={`${run.peerName}:${run.startedAt}:${run.endedAt}`}
-              run={run}
-              {...rowProps}
-            />
-          ))}
+          <ExpandableList rows={rows} collapsedCount={COLLAPSED_RUN_COUNT} subject="runs" />
         </RowGroup>
-      )}
-      {runs.length > COLLAPSED_RUN_COUNT && (
-        <Button
-          label={isExpanded ? 'Show fewer runs' : `Show all ${runs.length} runs`}
-          variant="link"
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
       )}
       <QueryContent query={query} subject="the history">
         {() =>

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { ExpandableRows } from '@/components/ui/expandable-rows';
-import { ListRow } from '@/components/ui/list-row';
+import { ExpandableList } from '@/components/ui/expandable-list';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { SECOND_MS } from '@/constants/time';
 import { useNow } from '@/hooks/use-now';
@@ -80,7 +80,9 @@ export function MuteBanner() {
   return (
     <View testID="mute-banner">
       <Section title="Not alerting you now">
-        <ExpandableRows rows={rows} collapsedCount={2} subject="mutes" />
+        <RowGroup>
+          <ExpandableList rows={rows} collapsedCount={2} subject="mutes" />
+        </RowGroup>
       </Section>
     </View>
   );

@@ -14,7 +14,7 @@ const MUTE_OPTIONS = [
   { label: 'For 1 hour', durationMs: HOUR_MS },
   { label: 'For 8 hours', durationMs: 8 * HOUR_MS },
   { label: 'For 24 hours', durationMs: DAY_MS },
-  { label: 'For 1 week', durationMs: 7 * DAY_MS },
+  { label: 'For 7 days', durationMs: 7 * DAY_MS },
   { label: 'Until I turn it off', durationMs: Infinity },
 ];
 

@@ -2,6 +2,7 @@ import { xor } from 'es-toolkit';
 import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { FieldMessage } from '@/components/ui/field-message';
 import { FilterChip } from '@/components/ui/filter-chip';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -14,7 +15,7 @@ interface FieldProps {
   control: Control<QuietHoursFormValues>;
 }
 
-function TimeField({
+function TimeOfDayField({
   control,
   name,
   label,
@@ -58,11 +59,7 @@ function WeekdayField({ control }: FieldProps) {
           ))}
         </View>
       ))}
-      {fieldState.error && (
-        <Text role="alert" variant="detail" color="danger">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldMessage error={fieldState.error?.message} />
     </View>
   );
 }
@@ -72,8 +69,8 @@ export function QuietPeriodFields({ control }: FieldProps) {
     <>
       <View className="gap-1.5">
         <View className="flex-row gap-3">
-          <TimeField control={control} name="start" label="From" />
-          <TimeField control={control} name="end" label="Until" />
+          <TimeOfDayField control={control} name="start" label="From" />
+          <TimeOfDayField control={control} name="end" label="Until" />
         </View>
         <Text variant="detail" color="muted">
           In this phone’s time zone. Equal times mean 24 hours.

@@ -20,8 +20,8 @@ function LoadMeter({ label, percent, detail, color, isStale }: LoadMeterProps) {
   const currentColor = percent >= HIGH_LOAD_PERCENT ? 'warning' : color;
   return (
     <View className="flex-1 gap-1">
-      <View className="flex-row flex-wrap items-baseline justify-between">
-        <Text variant="footnote" color="muted">
+      <View className="flex-row items-baseline justify-between">
+        <Text variant="footnote" color="muted" numberOfLines={1} className="shrink">
           {label}
         </Text>
         <Text variant="bodyStrong" color={isStale ? 'muted' : 'foreground'}>

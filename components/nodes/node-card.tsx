@@ -41,7 +41,7 @@ function describeRole(cluster: Cluster, node: ClusterNode): string {
   return compact([isLeader && 'Leader', node.isSelf ? 'Paired node' : node.host]).join(' · ');
 }
 
-function NodeFigures({ serverId, node, isInContact, onPress }: NodeCardProps) {
+function NodeMetrics({ serverId, node, isInContact, onPress }: NodeCardProps) {
   const jobs = useJobs(serverId);
   const isStale = !hasCurrentFigures(getNodeStatus(node, isInContact));
   // A pressable card must contain no other control.
@@ -95,7 +95,7 @@ export function NodeCard(props: NodeCardProps) {
           {`It has never answered ${cluster.selfName}. Check its address, its certificate and that it is running.`}
         </Text>
       ) : (
-        <NodeFigures {...props} />
+        <NodeMetrics {...props} />
       )}
     </Card>
   );

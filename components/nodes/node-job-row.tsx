@@ -27,7 +27,7 @@ export function NodeJobRow({
   return (
     <Card
       testID="node-job-row"
-      className="mx-4 mb-2 flex-row items-center gap-2 py-3"
+      className="mb-2 flex-row items-center gap-2 py-3"
       onPress={() => router.push(getJobRoute(serverId, name))}
     >
       <View className="flex-1">

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { ConnectionBanner } from '@/components/connection/connection-banner';
+import { CachedDataProvider } from '@/components/server/cached-data-provider';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
@@ -29,7 +30,9 @@ export function NodeList({ server }: { server: Server }) {
         </Text>
       )}
       {otherGroups.map((group) => (
-        <ClusterSection key={group[0].id} servers={group} />
+        <CachedDataProvider key={group[0].id} server={group[0]}>
+          <ClusterSection servers={group} />
+        </CachedDataProvider>
       ))}
     </ScrollBody>
   );

@@ -6,6 +6,7 @@ import { ConnectionBanner } from '@/components/connection/connection-banner';
 import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListActivity } from '@/components/ui/list-activity';
+import { LIST_PROPS } from '@/components/ui/list-props';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
@@ -25,9 +26,6 @@ import { getServerRoute } from '@/utils/routes';
 import { LoadHistorySection } from './load-history';
 import { NodeCard } from './node-card';
 import { NodeJobRow } from './node-job-row';
-
-/** Anchoring to the first visible row would hide a job that fails and moves above it. */
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 function JobListNotice({ node, entries }: { node: ClusterNode; entries: NodeJobEntry[] | null }) {
   if (entries === null) {
@@ -61,13 +59,14 @@ function NodeDetails({ server, cluster, node }: NodeDetailsProps) {
   return (
     <ListActivity>
       <FlashList
+        {...LIST_PROPS}
         data={sortNodeJobs(entries ?? [])}
         keyExtractor={(entry) => entry.name}
         renderItem={({ item }) => (
           <NodeJobRow serverId={nodeServer.id} entry={item} isStale={isStale} />
         )}
         ListHeaderComponent={
-          <View className="gap-4 px-4 pb-2 pt-1">
+          <View className="gap-4 pb-2 pt-1">
             <ConnectionBanner server={server} />
             <NodeCard
               serverId={server.id}
@@ -82,8 +81,6 @@ function NodeDetails({ server, cluster, node }: NodeDetailsProps) {
           </View>
         }
         refreshControl={<PullToRefresh onRefresh={() => pollServer(services, server.id)} />}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        indicatorStyle="white"
       />
     </ListActivity>
   );

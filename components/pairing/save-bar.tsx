@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 
 import { ProblemFingerprints } from '@/components/connection/fingerprint-text';
 import { Banner } from '@/components/ui/banner';
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { getConnectionProblem } from '@/services/transport/request-error';
@@ -26,7 +27,7 @@ export function SaveBar({ error, errorAction, isSaving, onSave }: SaveBarProps) 
   const problem = getConnectionProblem(error);
 
   return (
-    <View className="max-h-[60%] gap-3 border-t border-line px-4 py-3">
+    <BottomBar>
       {Object.keys(fieldErrors).length > 0 ? (
         <Text variant="detail" color="danger" className="text-center">
           Correct the marked fields first.
@@ -50,6 +51,6 @@ export function SaveBar({ error, errorAction, isSaving, onSave }: SaveBarProps) 
           onSave();
         }}
       />
-    </View>
+    </BottomBar>
   );
 }

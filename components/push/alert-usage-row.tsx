@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { ListRow } from '@/components/ui/list-row';
+import { MeterBar } from '@/components/ui/meter-bar';
 import { useAlertQuota } from '@/hooks/use-push-state';
 import { isQuotaExhausted } from '@/protocol/device-api';
 import { formatQuotaReset } from '@/utils/push/quota';
@@ -25,10 +26,10 @@ export function AlertUsageRow() {
         subtitle={`Resets on ${formatQuotaReset(quota)}`}
         value={`${count} of ${quota.limit.toLocaleString('en-US')}`}
       />
-      <View aria-hidden className="mb-3 ml-12 mr-4 h-1.5 overflow-hidden rounded-full bg-line">
-        <View
-          className={`h-full rounded-full ${isQuotaExhausted(quota) ? 'bg-danger' : 'bg-link'}`}
-          style={{ width: `${Math.min(100, (100 * quota.count) / quota.limit)}%` }}
+      <View className="mb-3 ml-12 mr-4">
+        <MeterBar
+          fraction={quota.count / quota.limit}
+          color={isQuotaExhausted(quota) ? 'danger' : 'link'}
         />
       </View>
     </>

@@ -31,12 +31,12 @@ function MonitoringOffCard() {
 /** Follows the newest run until the user steps to an earlier one. */
 function RunBrowser(props: Omit<RunChartsProps, 'run'>) {
   const { server, job, latestRuns, isCurrent } = props;
-  const [chosenRun, setChosenRun] = useState<RunTimes>();
+  const [selectedRun, setSelectedRun] = useState<RunTimes>();
   const listedRuns = useJobRuns(server, job).data ?? [];
   const startedRuns = listedRuns.filter((listedRun) => listedRun.startedAt !== null);
   const runs = uniqWith<RunTimes>([...startedRuns, ...latestRuns], hasSameStart);
   const run =
-    runs.find((candidate) => chosenRun && hasSameStart(candidate, chosenRun)) ?? runs.at(-1);
+    runs.find((candidate) => selectedRun && hasSameStart(candidate, selectedRun)) ?? runs.at(-1);
 
   if (!run) {
     const message =
@@ -51,7 +51,7 @@ function RunBrowser(props: Omit<RunChartsProps, 'run'>) {
         runs={runs}
         run={run}
         isCurrent={isCurrent}
-        onChange={(nextRun) => setChosenRun(nextRun === runs.at(-1) ? undefined : nextRun)}
+        onChange={(nextRun) => setSelectedRun(nextRun === runs.at(-1) ? undefined : nextRun)}
       />
       <RunCharts {...props} run={run} />
     </>

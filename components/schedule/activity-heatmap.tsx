@@ -32,14 +32,14 @@ function ActivityCard({
   const partialJobs = activity.filter(
     ({ isTruncated, runs }) => isTruncated && (runs[0]?.time ?? now) > weekStart,
   );
-  const caveat = `The server lists only the latest runs of ${formatCount(partialJobs.length, 'job')}, so earlier hours count too few.`;
+  const omissionNote = `The server lists only the latest runs of ${formatCount(partialJobs.length, 'job')}, so earlier hours count too few.`;
   return (
     <HeatmapCard
       serverId={server.id}
       title="Past 7 days"
       unit={isFailuresOnly ? 'failure' : 'run'}
       heatmap={heatmap}
-      caveat={partialJobs.length > 0 ? caveat : null}
+      omissionNote={partialJobs.length > 0 ? omissionNote : null}
     />
   );
 }

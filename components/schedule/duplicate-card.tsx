@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
+import { ExpandableList } from '@/components/ui/expandable-list';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { RelativeTime } from '@/components/ui/relative-time';
@@ -11,8 +12,6 @@ import { describeExpression } from '@/utils/cron/describe';
 import { formatExactTime } from '@/utils/format';
 import { getJobRoute } from '@/utils/routes';
 import type { DuplicateGroup } from '@/utils/schedule/duplicates';
-
-import { PagedList } from './paged-list';
 
 export function DuplicateCard({ server, group }: { server: Server; group: DuplicateGroup }) {
   const servers = useServers();
@@ -48,17 +47,17 @@ export function DuplicateCard({ server, group }: { server: Server; group: Duplic
           {command}
         </Text>
       </View>
-      <PagedList
-        items={members}
-        pageSize={4}
-        renderItem={(member) => (
+      <ExpandableList
+        collapsedCount={4}
+        subject="jobs"
+        rows={members.map((member) => (
           <ListRow
             key={`${member.serverId} ${member.job.name}`}
             title={member.job.name}
             subtitle={describeMember(member)}
             onPress={() => router.push(getJobRoute(member.serverId, member.job.name))}
           />
-        )}
+        ))}
       />
     </View>
   );

@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { useShallow } from 'zustand/react/shallow';
 
+import { ExpandableList } from '@/components/ui/expandable-list';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { MINUTE_MS } from '@/constants/time';
@@ -12,7 +13,6 @@ import type { Server } from '@/types/server';
 import { findDuplicates, selectOnePerCluster } from '@/utils/schedule/duplicates';
 
 import { DuplicateCard } from './duplicate-card';
-import { PagedList } from './paged-list';
 
 export function DuplicatesSection({ server }: { server: Server }) {
   const now = useNow(MINUTE_MS, server.id);
@@ -33,13 +33,15 @@ export function DuplicatesSection({ server }: { server: Server }) {
     >
       {groups.length === 0 && (
         <RowGroup>
-          <ListRow icon="checkmark-circle" iconColor="success" title="No duplicates" />
+          <ListRow icon="checkmark-circle-outline" title="No duplicates" />
         </RowGroup>
       )}
-      <PagedList
-        items={groups}
-        pageSize={3}
-        renderItem={(group) => <DuplicateCard key={group.command} server={server} group={group} />}
+      <ExpandableList
+        collapsedCount={3}
+        subject="duplicates"
+        rows={groups.map((group) => (
+          <DuplicateCard key={group.command} server={server} group={group} />
+        ))}
       />
     </Section>
   );

@@ -20,10 +20,10 @@ interface HeatmapCardProps {
   unit: 'run' | 'failure';
   heatmap: Heatmap;
   /** Says what the counts omit. */
-  caveat: string | null;
+  omissionNote: string | null;
 }
 
-export function HeatmapCard({ serverId, title, unit, heatmap, caveat }: HeatmapCardProps) {
+export function HeatmapCard({ serverId, title, unit, heatmap, omissionNote }: HeatmapCardProps) {
   const [cell, setCell] = useState(0);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -55,7 +55,7 @@ export function HeatmapCard({ serverId, title, unit, heatmap, caveat }: HeatmapC
         onSelect={openCell}
       />
       <Text variant="footnote" color="muted">
-        Tap an hour to see its jobs. {caveat}
+        Tap an hour to see its jobs. {omissionNote}
       </Text>
       <Sheet isOpen={isSheetOpen} title={formatCell(cell)} onClose={() => setIsSheetOpen(false)}>
         <HeatmapCellDetails

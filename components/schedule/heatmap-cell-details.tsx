@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { ExpandableList } from '@/components/ui/expandable-list';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
@@ -8,8 +9,6 @@ import { formatWallClock, formatWallDate } from '@/utils/cron/wall-time';
 import { formatCount } from '@/utils/format';
 import type { Heatmap } from '@/utils/schedule/heatmap';
 import { getCellRange, HOURS_PER_DAY, wrapCell } from '@/utils/schedule/week-grid';
-
-import { PagedList } from './paged-list';
 
 interface HeatmapCellDetailsProps {
   heatmap: Heatmap;
@@ -45,17 +44,17 @@ export function HeatmapCellDetails({
       </View>
       {cellJobs.length === 0 && <Text color="muted">No {unit}s in this hour.</Text>}
       <RowGroup>
-        <PagedList
-          items={cellJobs}
-          pageSize={20}
-          renderItem={({ jobName, count }) => (
+        <ExpandableList
+          collapsedCount={20}
+          subject="jobs"
+          rows={cellJobs.map(({ jobName, count }) => (
             <ListRow
               key={jobName}
               title={jobName}
               value={formatCount(count, unit)}
               onPress={() => onJobPress(jobName)}
             />
-          )}
+          ))}
         />
       </RowGroup>
     </>

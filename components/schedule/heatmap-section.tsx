@@ -73,7 +73,7 @@ export function HeatmapSection({ server }: { server: Server }) {
           title="Next 7 days"
           unit="run"
           heatmap={heatmap}
-          caveat={describeOmittedJobs(heatmap)}
+          omissionNote={describeOmittedJobs(heatmap)}
         />
       ) : (
         <ActivityHeatmap

@@ -36,8 +36,7 @@ function MaxRuntimeForm({ job, savedSeconds, onSave }: MaxRuntimeFormProps) {
   });
   const submitForm = handleSubmit(({ seconds }) => onSave(seconds));
   const longestMs = getLongestRunMs(job, 'succeeded');
-  const historyHint =
-    longestMs > 0 ? ` Its longest recent success took ${formatDuration(longestMs)}.` : '';
+  const historyHint = longestMs > 0 ? `\nLongest recent success: ${formatDuration(longestMs)}` : '';
 
   return (
     <>

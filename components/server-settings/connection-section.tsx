@@ -10,8 +10,8 @@ import { getRepairingRoute } from '@/utils/routes';
 
 function getAddressRowProps({ baseUrl, transport, certFingerprint, headersRef }: ServerAddress) {
   const { title, icon, iconColor } = TRANSPORT_APPEARANCES[transport];
-  const traits = compact([title, certFingerprint && 'pinned', headersRef && 'extra headers']);
-  return { icon, iconColor, subtitle: `${baseUrl}\n${traits.join(' · ')}` };
+  const labels = compact([title, certFingerprint && 'pinned', headersRef && 'extra headers']);
+  return { icon, iconColor, subtitle: `${baseUrl}\n${labels.join(' · ')}` };
 }
 
 export function ConnectionSection({ server }: { server: Server }) {

@@ -55,7 +55,7 @@ export function PollIntervalCard({ server }: { server: Server }) {
           inputMode="numeric"
           returnKeyType="done"
           selectTextOnFocus
-          className="w-20"
+          className="w-24"
           value={text}
           onChangeText={changeText}
           onBlur={finishTyping}

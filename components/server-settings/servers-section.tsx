@@ -54,7 +54,7 @@ export function ServersSection() {
         <ListRow
           icon="add"
           iconColor="link"
-          title="Add a server"
+          title="Pair a server"
           onPress={() => router.push('/pair/scan')}
         />
       </RowGroup>

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import { useUnreadAlertCount } from '@/store/alerts-store';
 
 const TAB_BAR_ITEMS = [
@@ -43,7 +44,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               className={`min-w-20 items-center gap-0.5 rounded-lg px-2 py-1.5 ${isSelected ? 'bg-foreground' : 'bg-transparent'}`}
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
-              <Text variant="footnoteStrong" color={color} maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="footnoteStrong"
+                color={color}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {label}
               </Text>
               {badgeCount > 0 && (

@@ -7,7 +7,7 @@ import type { DaemonTotals, TrendDayCount, WindowTotals } from '@/types/trend';
 import { formatPercent } from '@/utils/charts/units';
 import { formatDuration } from '@/utils/format';
 
-function listFigures(totals: WindowTotals): { label: string; text: string }[] {
+function listMetrics(totals: WindowTotals): { label: string; text: string }[] {
   const { successRate, averageMs, worstMs, interruptedCount, cancelledCount } = totals;
   const createCount = (label: string, count: number) => ({
     label,
@@ -38,7 +38,7 @@ export function DaemonTotalsCard({ totals, dayCount }: DaemonTotalsCardProps) {
     <Card testID="daemon-totals" className="gap-3">
       <Text variant="label">{`Server’s totals for ${dayCount} days`}</Text>
       <View className="flex-row flex-wrap gap-y-3">
-        {listFigures(windowTotals).map(({ label, text }) => (
+        {listMetrics(windowTotals).map(({ label, text }) => (
           <View key={label} accessible className="min-w-[33%] pr-2">
             <Text variant="footnote" color="muted">
               {label}

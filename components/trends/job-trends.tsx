@@ -28,10 +28,10 @@ const PERIOD_OPTIONS = [
 
 function describeLimits({ points }: Chart, cluster: Cluster | null): string {
   return compact([
-    'Drag across a chart to read a day.',
-    points.some(({ values }) => values[0] === null) && 'A gap is a day with no known runs.',
-    points.some(({ isPartial }) => isPartial) && 'A hollow dot is a day seen only in part.',
-    cluster?.isClustered && `Runs on nodes other than ${cluster.selfName} may be missing.`,
+    'Drag to read a day.',
+    points.some(({ values }) => values[0] === null) && 'Gaps have no known runs.',
+    points.some(({ isPartial }) => isPartial) && 'Hollow dots are partial days.',
+    cluster?.isClustered && 'Other nodes’ runs may be missing.',
   ]).join(' ');
 }
 

@@ -8,7 +8,7 @@ import { Text } from './text';
 
 const VARIANT_STYLES = {
   primary: { className: 'bg-accent', color: 'foreground' },
-  secondary: { className: 'bg-line', color: 'foreground' },
+  secondary: { className: 'bg-foreground/10', color: 'foreground' },
   destructive: { className: 'border border-danger/40 bg-danger/10', color: 'danger' },
   link: { className: '', color: 'link' },
 } satisfies Record<string, { className: string; color: ColorToken }>;

@@ -1,4 +1,4 @@
-/** FlashList props for the workflow screens. A row added at the top must come into view. */
+/** FlashList props. Scroll anchoring is off, because it would hide a row added at the top. */
 export const LIST_PROPS = {
   contentContainerStyle: { paddingHorizontal: 16, paddingBottom: 24 },
   indicatorStyle: 'white',

@@ -59,7 +59,8 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={16} color="muted" />)}
+      {trailing ??
+        (onPress && !isDisabled && <Icon name="chevron-forward" size={16} color="muted" />)}
     </>
   );
 

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
+
 import { IconOnlyButton } from './icon-only-button';
 import { Text } from './text';
 
@@ -44,12 +46,17 @@ export function Screen({ title, subtitle, parentRoute, actions, children }: Scre
             role="heading"
             variant={parentRoute ? 'heading' : 'display'}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="footnote" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="footnote"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           )}

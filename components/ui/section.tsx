@@ -3,6 +3,14 @@ import { View } from 'react-native';
 
 import { Text } from './text';
 
+export function SectionHeading({ title, className }: { title: string; className?: string }) {
+  return (
+    <Text role="heading" variant="detailStrong" color="muted" className={className}>
+      {title}
+    </Text>
+  );
+}
+
 interface SectionProps {
   title: string;
   footer?: string;
@@ -12,9 +20,7 @@ interface SectionProps {
 export function Section({ title, footer, children }: SectionProps) {
   return (
     <View className="gap-2">
-      <Text role="heading" variant="detailStrong" color="muted">
-        {title}
-      </Text>
+      <SectionHeading title={title} />
       {children}
       {footer !== undefined && (
         <Text variant="footnote" color="muted">

@@ -1,6 +1,8 @@
 import { selectionAsync } from 'expo-haptics';
 import { Pressable, View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
+
 import { Text } from './text';
 
 interface SegmentedControlProps<Value> {
@@ -38,7 +40,11 @@ export function SegmentedControl<Value extends string | number>({
             <View
               className={`grow items-center justify-center rounded-md px-1 ${isSelected ? 'bg-foreground' : 'bg-transparent'}`}
             >
-              <Text variant="bodyStrong" color={isSelected ? 'card' : 'muted'}>
+              <Text
+                variant="bodyStrong"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                color={isSelected ? 'card' : 'muted'}
+              >
                 {option.label}
               </Text>
             </View>

@@ -9,6 +9,8 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
+
 import { IconOnlyButton } from './icon-only-button';
 import { Text } from './text';
 
@@ -76,7 +78,12 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
           style={{ paddingBottom: insets.bottom + 20 }}
         >
           <View className="-mb-2 -mr-2 flex-row items-center">
-            <Text role="heading" variant="title" className="flex-1">
+            <Text
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              className="flex-1"
+            >
               {title}
             </Text>
             <IconOnlyButton icon="close" label="Close" onPress={onClose} />

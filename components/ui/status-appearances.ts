@@ -20,7 +20,7 @@ export const JOB_STATUS_APPEARANCES: Record<JobStatus, StatusAppearance> = {
   late: { label: 'Late', icon: 'time', tone: 'warning' },
   long: { label: 'Running long', icon: 'stopwatch', tone: 'warning' },
   unknown: { label: 'Unknown', icon: 'help-circle', tone: 'warning' },
-  running: { label: 'Running', icon: 'play-circle', tone: 'info' },
+  running: { label: 'Running', cachedLabel: 'Was running', icon: 'play-circle', tone: 'info' },
   paused: { label: 'Paused', icon: 'pause-circle', tone: 'muted' },
   idle: { label: 'Idle', icon: 'checkmark-circle', tone: 'success' },
   disabled: { label: 'Disabled', icon: 'ban', tone: 'muted' },

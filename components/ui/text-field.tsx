@@ -3,8 +3,9 @@ import { cssInterop } from 'nativewind';
 import { type ReactNode, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
-import { COLORS } from '@/constants/theme';
+import { COLORS, MAX_FONT_SCALE } from '@/constants/theme';
 
+import { FieldMessage } from './field-message';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -41,7 +42,6 @@ export function TextField({
   // BottomSheetTextInput calls a TextInput.State method that react-native-web lacks.
   const Input = isInSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
   const focusBorderClass = isFocused ? 'border-link' : 'border-control';
-  const message = error ?? hint;
 
   return (
     <View className={`gap-1.5 ${className}`}>
@@ -55,7 +55,7 @@ export function TextField({
           autoCapitalize="none"
           autoCorrect={false}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={COLORS.muted}
           selectionColor={COLORS.link}
           className={`min-h-11 min-w-0 flex-1 py-2 pr-3 text-[15px] text-foreground outline-none ${isMonospace ? 'font-mono' : 'font-regular'}`}
@@ -71,15 +71,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {message !== undefined && (
-        <Text
-          role={error ? 'alert' : undefined}
-          variant="detail"
-          color={error ? 'danger' : 'muted'}
-        >
-          {message}
-        </Text>
-      )}
+      <FieldMessage error={error} hint={hint} />
     </View>
   );
 }

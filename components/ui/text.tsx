@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { COLORS, type ColorToken } from '@/constants/theme';
+import { COLORS, type ColorToken, MAX_FONT_SCALE } from '@/constants/theme';
 
 const VARIANT_CLASSES = {
   display: 'font-semibold text-display',
@@ -30,7 +30,7 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: COLORS[color] }, style]}
       {...textProps}

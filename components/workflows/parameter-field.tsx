@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { type KeyboardTypeOptions, View } from 'react-native';
 
 import { ChoiceRow } from '@/components/ui/choice-row';
+import { FieldMessage } from '@/components/ui/field-message';
 import { RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -46,7 +47,6 @@ export function ParameterField({ parameter, text, error, onChangeText }: Paramet
     );
   }
 
-  const message = error ?? description;
   return (
     <View role="radiogroup" aria-label={label} className="gap-1.5">
       <Text variant="bodyStrong">{label}</Text>
@@ -61,15 +61,7 @@ export function ParameterField({ parameter, text, error, onChangeText }: Paramet
           />
         ))}
       </RowGroup>
-      {message !== null && (
-        <Text
-          role={error ? 'alert' : undefined}
-          variant="detail"
-          color={error ? 'danger' : 'muted'}
-        >
-          {message}
-        </Text>
-      )}
+      <FieldMessage error={error} hint={description} />
     </View>
   );
 }

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { DenialNote } from '@/components/ui/denial-note';
 import { LoadingState } from '@/components/ui/loading-state';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
 import { useActionDenial } from '@/hooks/use-action-denial';
 import { useStartWorkflowRun } from '@/hooks/use-start-workflow-run';
@@ -54,11 +54,7 @@ export function RecoverAction({ server, run, groups }: RecoverActionProps) {
         isDisabled={denial !== null}
         onPress={openPreview}
       />
-      {denial !== null && (
-        <Text variant="footnote" color="muted">
-          {denial}
-        </Text>
-      )}
+      <DenialNote denial={denial} />
       <Sheet isOpen={isOpen} title="Recover this run" onClose={closeSheet}>
         {preview.isPending && <LoadingState label="Checking what would run…" />}
         {preview.error && (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { getDisplayTone, useIsDataCached } from '@/components/ui/cached-data';
 import { Card } from '@/components/ui/card';
 import { ToggleableTime } from '@/components/ui/relative-time';
 import { StatusBadge } from '@/components/ui/status-badge';
@@ -18,6 +19,7 @@ const BAR_TONES = ['success', 'danger', 'warning', 'info', 'muted'] as const;
 
 /** The share of tasks in each tone. The task list gives the same facts in words. */
 function TaskBar({ groups }: { groups: TaskGroup[] }) {
+  const isCached = useIsDataCached();
   const tones = groups
     .flatMap(({ state, instances }) => (instances.length > 0 ? instances : { state }))
     .map(({ state }) => WORKFLOW_STATE_APPEARANCES[state].tone);
@@ -29,7 +31,8 @@ function TaskBar({ groups }: { groups: TaskGroup[] }) {
           className="min-w-1.5"
           style={{
             flex: tones.filter((tone) => tone === barTone).length,
-            backgroundColor: COLORS[barTone === 'muted' ? 'control' : barTone],
+            backgroundColor:
+              COLORS[barTone === 'muted' ? 'control' : getDisplayTone(barTone, isCached)],
           }}
         />
       ))}

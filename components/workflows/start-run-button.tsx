@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { DenialNote } from '@/components/ui/denial-note';
 import { useActionDenial } from '@/hooks/use-action-denial';
 import type { StartRunResult } from '@/sync/workflows/start-run';
 import type { Server } from '@/types/server';
@@ -33,11 +33,7 @@ export function StartRunButton({
     <View className="gap-2">
       {failure && <Banner {...FAILURE_APPEARANCES[failure.outcome]} message={failure.message} />}
       <Button label={label} isLoading={isPending} isDisabled={denial !== null} onPress={onPress} />
-      {denial !== null && (
-        <Text variant="footnote" color="muted" className="text-center">
-          {denial}
-        </Text>
-      )}
+      <DenialNote denial={denial} />
     </View>
   );
 }

@@ -4,9 +4,10 @@ import { Pressable, ScrollView, useWindowDimensions, View, type ViewStyle } from
 import Svg, { Path } from 'react-native-svg';
 
 import { Banner } from '@/components/ui/banner';
+import { useDisplayTone } from '@/components/ui/cached-data';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { COLORS } from '@/constants/theme';
+import { COLORS, MAX_FONT_SCALE } from '@/constants/theme';
 import type { TaskDefinition } from '@/types/workflow';
 import { canDrawGraph, layOutGraph } from '@/utils/workflows/graph-layout';
 import { formatNameList } from '@/utils/workflows/names';
@@ -15,7 +16,6 @@ import { isSelectable, type TaskGroup } from '@/utils/workflows/task-groups';
 import { WORKFLOW_STATE_APPEARANCES } from './workflow-appearances';
 
 const NODE_SIZE = { width: 148, height: 52 };
-const MAX_FONT_SCALE = 2;
 
 interface GraphNodeProps {
   group: TaskGroup;
@@ -25,9 +25,10 @@ interface GraphNodeProps {
 
 function GraphNode({ group, frame, onPress }: GraphNodeProps) {
   const { id, dependencyIds } = group.definition;
-  const { label, icon, tone } = WORKFLOW_STATE_APPEARANCES[group.state];
+  const { label, icon, ...appearance } = WORKFLOW_STATE_APPEARANCES[group.state];
+  const tone = useDisplayTone(appearance.tone);
   const dependencies = dependencyIds.length > 0 ? `, after ${formatNameList(dependencyIds)}` : '';
-  const isQuiet = tone === 'success' || tone === 'muted';
+  const isNeutral = tone === 'success' || tone === 'muted';
 
   return (
     <Pressable
@@ -37,14 +38,14 @@ function GraphNode({ group, frame, onPress }: GraphNodeProps) {
       disabled={!isSelectable(group, group.task)}
       onPress={onPress}
       className="absolute flex-row items-center gap-2 rounded-lg border bg-screen px-2.5 active:opacity-70"
-      style={{ ...frame, borderColor: COLORS[isQuiet ? 'control' : tone] }}
+      style={{ ...frame, borderColor: COLORS[isNeutral ? 'control' : tone] }}
     >
       <Icon name={icon} size={18} color={tone} />
       <View className="flex-1">
         <Text variant="detailStrong" numberOfLines={1} ellipsizeMode="middle">
           {id}
         </Text>
-        <Text variant="footnote" color={isQuiet ? 'muted' : tone} numberOfLines={1}>
+        <Text variant="footnote" color={isNeutral ? 'muted' : tone} numberOfLines={1}>
           {group.instances.length > 0 ? `×${group.instances.length} · ${label}` : label}
         </Text>
       </View>
@@ -69,6 +70,7 @@ interface TaskGraphProps {
 }
 
 export function TaskGraph({ groups, onSelect }: TaskGraphProps) {
+  const succeededTone = useDisplayTone('success');
   const layout = useGraphLayout(groups.map((group) => group.definition));
   if (!layout) {
     return (
@@ -100,7 +102,7 @@ export function TaskGraph({ groups, onSelect }: TaskGraphProps) {
                 d={svgPath}
                 fill="none"
                 strokeWidth={1.5}
-                stroke={COLORS[succeededIds.includes(sourceId) ? 'success' : 'muted']}
+                stroke={COLORS[succeededIds.includes(sourceId) ? succeededTone : 'muted']}
                 strokeDasharray={succeededIds.includes(sourceId) ? undefined : [3, 4]}
               />
             ))}

@@ -15,7 +15,7 @@ import { getWorkflowRunRoute } from '@/utils/routes';
 import { createFallbackDefinition } from '@/utils/workflows/task-groups';
 import { describeTaskOutcome } from '@/utils/workflows/task-outcome';
 
-import { TaskFacts } from './task-facts';
+import { TaskTiming } from './task-timing';
 import { WORKFLOW_STATE_APPEARANCES } from './workflow-appearances';
 
 interface TaskSummaryProps {
@@ -34,7 +34,7 @@ function TaskSummary({ serverId, task, workflow }: TaskSummaryProps) {
     <View testID="task-summary" className="gap-1.5">
       <View className="flex-row flex-wrap items-center gap-2">
         <StatusBadge {...appearance} />
-        <TaskFacts serverId={serverId} task={task} definition={definition} />
+        <TaskTiming serverId={serverId} task={task} definition={definition} />
       </View>
       {outcome !== appearance.label && <Text numberOfLines={3}>{outcome}</Text>}
       {task.mapItem !== null && (

@@ -1,11 +1,12 @@
 import { Pressable, View } from 'react-native';
 
+import { useDisplayTone } from '@/components/ui/cached-data';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { isSelectable, type TaskListRow } from '@/utils/workflows/task-groups';
 import { describeInstances, describeTaskOutcome } from '@/utils/workflows/task-outcome';
 
-import { TaskFacts } from './task-facts';
+import { TaskTiming } from './task-timing';
 import { WORKFLOW_STATE_APPEARANCES } from './workflow-appearances';
 
 interface TaskRowProps {
@@ -18,7 +19,8 @@ export function TaskRow({ serverId, row, onPress }: TaskRowProps) {
   const { group, instance, isExpanded } = row;
   const task = instance ?? group.task;
   const isMapped = task.state === 'expanded';
-  const { icon, tone } = WORKFLOW_STATE_APPEARANCES[(instance ?? group).state];
+  const { icon, ...appearance } = WORKFLOW_STATE_APPEARANCES[(instance ?? group).state];
+  const tone = useDisplayTone(appearance.tone);
   const rowClass = `mb-2 min-h-14 flex-row items-center gap-3 rounded-xl bg-card px-4 py-3 ${instance ? 'ml-6' : 'ml-0'}`;
 
   const content = (
@@ -37,7 +39,9 @@ export function TaskRow({ serverId, row, onPress }: TaskRowProps) {
               ? describeInstances(group.instances)
               : describeTaskOutcome(task, group.definition)}
           </Text>
-          {!isMapped && <TaskFacts serverId={serverId} task={task} definition={group.definition} />}
+          {!isMapped && (
+            <TaskTiming serverId={serverId} task={task} definition={group.definition} />
+          )}
         </View>
       </View>
     </>

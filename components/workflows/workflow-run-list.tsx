@@ -10,7 +10,7 @@ import { ListActivity } from '@/components/ui/list-activity';
 import { LIST_PROPS } from '@/components/ui/list-props';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { SearchField } from '@/components/ui/search-field';
-import { Text } from '@/components/ui/text';
+import { SectionHeading } from '@/components/ui/section';
 import { useServices } from '@/contexts/services-context';
 import { useWorkflowSnapshots } from '@/store/workflows-store';
 import { pollServer } from '@/sync/polling/poll-server';
@@ -29,11 +29,7 @@ function getItemKey(item: RunListItem): string {
 
 function RunListEntry({ serverId, item }: { serverId: string; item: RunListItem }) {
   if (typeof item !== 'string') return <WorkflowRunRow serverId={serverId} run={item} />;
-  return (
-    <Text role="heading" variant="detailStrong" color="muted" className="py-2">
-      {item}
-    </Text>
-  );
+  return <SectionHeading title={item} className="py-2" />;
 }
 
 export function WorkflowRunList({ server }: { server: Server }) {
@@ -58,14 +54,6 @@ export function WorkflowRunList({ server }: { server: Server }) {
         refreshControl={<PullToRefresh onRefresh={() => pollServer(services, server.id)} />}
         ListHeaderComponent={
           <View className="gap-3 pb-2">
-            <ConnectionBanner server={server} />
-            {incompleteNames.length > 0 && (
-              <Banner
-                tone="warning"
-                title={`Could not fully read ${formatNameList(incompleteNames)}`}
-                message="A failure or a gate may be missing here. Nightjar tries again at each refresh."
-              />
-            )}
             {snapshots.length > 0 && (
               <View className="flex-row gap-2">
                 <SearchField
@@ -82,6 +70,14 @@ export function WorkflowRunList({ server }: { server: Server }) {
                   onPress={() => router.push(getStartWorkflowRoute(server.id))}
                 />
               </View>
+            )}
+            <ConnectionBanner server={server} />
+            {incompleteNames.length > 0 && (
+              <Banner
+                tone="warning"
+                title={`Could not fully read ${formatNameList(incompleteNames)}`}
+                message="A failure or a gate may be missing here. Nightjar tries again at each refresh."
+              />
             )}
           </View>
         }

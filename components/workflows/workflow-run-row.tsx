@@ -15,7 +15,7 @@ export function WorkflowRunRow({ serverId, run }: { serverId: string; run: Workf
   return (
     <Card
       testID="workflow-run-row"
-      className="mb-2 gap-1.5"
+      className="mb-2 gap-1 py-3"
       onPress={() => router.push(getWorkflowRunRoute(serverId, run.workflowName, run.runKey))}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
@@ -24,16 +24,15 @@ export function WorkflowRunRow({ serverId, run }: { serverId: string; run: Workf
         </Text>
         <StatusBadge {...WORKFLOW_STATE_APPEARANCES[run.state]} />
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="detail" numberOfLines={2} className="max-w-full">
-          {describeRunProgress(run)}
-        </Text>
-        <RelativeTime
-          timestamp={run.startedAt}
-          serverId={serverId}
-          prefix={`${describeRunKind(run)} · `}
-        />
-      </View>
+      <Text variant="detail" numberOfLines={2}>
+        {describeRunProgress(run)}
+      </Text>
+      <RelativeTime
+        variant="footnote"
+        timestamp={run.startedAt}
+        serverId={serverId}
+        prefix={`${describeRunKind(run)} · `}
+      />
     </Card>
   );
 }

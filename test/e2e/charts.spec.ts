@@ -180,7 +180,7 @@ test('charts: an earlier run has its charts on Job Detail and on its own screen'
   await openReport(page, daemon);
   await expect(getReading(getChart(page, 'CPU'))).toContainText('90%Peak');
 
-  await getButton(page, 'Chart the previous run').click();
+  await getButton(page, 'Previous run').click();
   await expect(getReading(getChart(page, 'CPU'))).toContainText('42%Peak');
 
   await getRunRows(page).last().click();

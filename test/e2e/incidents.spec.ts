@@ -37,6 +37,24 @@ test('on-call 1: one tap from Fleet shows the log, and one more runs the job aga
   await expect(page.getByTestId('needs-attention')).toBeHidden();
 });
 
+test('Fleet shows the last error line of a failure', async ({ page, daemon }) => {
+  await pairServer(page, daemon);
+  daemon.failRun('backup-db', { lines: ERROR_LINES });
+
+  await expect(getAttentionRows(page)).toContainText('ledger refused');
+});
+
+test('Run now stays in view below a long excerpt on a small phone', async ({ page, daemon }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await pairServer(page, daemon);
+  daemon.failRun('backup-db', { lines: Array(6).fill('copied a table, '.repeat(10)) });
+
+  await getAttentionRows(page).click();
+
+  await expect(page.getByTestId('failure-log-excerpt')).toContainText('copied a table');
+  await expect(getButton(page, 'Run now')).toBeInViewport({ ratio: 1 });
+});
+
 test('on-call 1: one tap on a notification shows the log, and one more pauses the job', async ({
   page,
   daemon,

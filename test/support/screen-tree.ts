@@ -13,6 +13,8 @@ export interface ScreenNode {
   readyText: string | RegExp;
   /** For a route with a Back button: the path that Back opens after a cold deep link. */
   backPath?: RegExp;
+  /** True if it changes a server or the phone, which the demo never does. */
+  needsPairing?: boolean;
   children?: ScreenNode[];
 }
 
@@ -59,6 +61,17 @@ export function createSheetNode({ control, ...node }: NodeOptions): ScreenNode {
   };
 }
 
+/** Drops each descendant that fails `predicate`, together with its subtree. */
+export function filterScreens(node: ScreenNode, predicate: (node: ScreenNode) => boolean) {
+  const children = node.children?.filter(predicate).map((child) => filterScreens(child, predicate));
+  return { ...node, children };
+}
+
+export async function waitForScreen(page: Page, { name, readyText }: ScreenNode) {
+  await expect(getVisibleText(page, readyText).first(), name).toBeVisible();
+  await expect(getVisibleText(page, /^Loading .*…$/), name).toHaveCount(0);
+}
+
 /** Opens `node` and its descendants depth first, and calls `onScreen` on each once it has loaded. */
 export async function visitScreens(
   page: Page,
@@ -66,8 +79,7 @@ export async function visitScreens(
   onScreen: (node: ScreenNode) => unknown,
 ) {
   await node.open(page);
-  await expect(getVisibleText(page, node.readyText).first(), node.name).toBeVisible();
-  await expect(getVisibleText(page, /^Loading .*…$/), node.name).toHaveCount(0);
+  await waitForScreen(page, node);
   await onScreen(node);
   for (const child of node.children ?? []) await visitScreens(page, child, onScreen);
   await node.close(page);

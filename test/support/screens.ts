@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { getAlertRows } from './inbox';
 import { getJobRow } from './job-navigation';
 import { getServerCard } from './navigation';
-import { createRouteNode, createSheetNode, createTabNode } from './screen-tree';
+import { createRouteNode, createSheetNode, createTabNode, filterScreens } from './screen-tree';
 import { getTaskRows, getWorkflowRunRows } from './workflow-screens';
 
 const FLEET_PATH = /^\/$/;
@@ -32,6 +32,13 @@ const FAILED_JOB = createRouteNode({
         createTabNode({ name: 'run-details', control: 'Details', readyText: 'Why did this run?' }),
       ],
     }),
+    createSheetNode({ name: 'pause', control: 'Pause', readyText: '30 days', needsPairing: true }),
+    createSheetNode({
+      name: 'calendar',
+      control: /^Add to calendar/,
+      readyText: 'Calendar for schedules',
+      needsPairing: true,
+    }),
     createSheetNode({ name: 'missed-run', control: /^Why didn’t/, readyText: /^Scheduled before/ }),
     createSheetNode({ name: 'max-runtime', control: /^Maximum runtime/, readyText: 'Minutes' }),
     createSheetNode({ name: 'tags', control: /^Edit tags/, readyText: 'Your tags' }),
@@ -42,8 +49,8 @@ const FAILED_JOB = createRouteNode({
 const RUNNING_JOB = createRouteNode({
   name: 'running-job',
   control: (page) => searchJobRow(page, 'process-uploads'),
-  readyText: /one full core/,
-  children: [createRouteNode({ name: 'live-log', control: 'Watch live log', readyText: /^Live$/ })],
+  readyText: 'CPU and memory',
+  children: [createRouteNode({ name: 'live-log', control: 'Watch live log', readyText: 'stderr' })],
 });
 
 const DAILY_JOB = createRouteNode({
@@ -130,7 +137,7 @@ const SERVER = createRouteNode({
 const FLEET = createTabNode({
   name: 'fleet',
   control: 'Fleet',
-  readyText: /jobs failed/,
+  readyText: 'Needs attention',
   children: [
     createSheetNode({ name: 'incident', control: /^Options for/, readyText: 'Snooze 1 hour' }),
     createRouteNode({
@@ -149,11 +156,19 @@ const ALERTS = createTabNode({
   children: [
     createRouteNode({
       name: 'alert',
-      control: (page) => getAlertRows(page, 'send-invoices failed'),
+      control: (page) => getAlertRows(page, 'Exited with code'),
       readyText: 'Last log lines',
       backPath: /^\/alerts$/,
     }),
   ],
+});
+
+const SERVER_ADDRESS = createRouteNode({
+  name: 'address',
+  control: /^First address/,
+  readyText: 'Add a header',
+  backPath: /^\/servers\/.+\/settings$/,
+  needsPairing: true,
 });
 
 const SETTINGS = createTabNode({
@@ -161,7 +176,12 @@ const SETTINGS = createTabNode({
   control: 'Settings',
   readyText: 'On this phone',
   children: [
-    { name: 'server-settings', control: /^Production/, readyText: 'Refresh every' },
+    {
+      name: 'server-settings',
+      control: /^Production/,
+      readyText: 'Refresh every',
+      children: [SERVER_ADDRESS],
+    },
     { name: 'readiness', control: /^Will I be woken/, readyText: 'Longest delay' },
     { name: 'relay', control: /^Relay/, readyText: 'Relay address' },
     { name: 'quiet-hours', control: /^Quiet hours/, readyText: 'Never quiet' },
@@ -170,5 +190,9 @@ const SETTINGS = createTabNode({
   ].map((options) => createRouteNode({ backPath: SETTINGS_PATH, ...options })),
 });
 
-/** Each tree opens from Fleet, in the demo or with the sample fleet paired as "Production". */
+/** Each tree opens from Fleet, with the sample fleet paired as "Production". */
 export const SCREEN_TREES = [FLEET, SERVER, ALERTS, SETTINGS];
+
+export const DEMO_SCREEN_TREES = SCREEN_TREES.map((tree) =>
+  filterScreens(tree, (node) => !node.needsPairing),
+);

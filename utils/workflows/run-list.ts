@@ -6,7 +6,7 @@ import { formatCount, formatDuration } from '../format';
 import { formatNameList, matchesSearch } from './names';
 import { findCurrentFailure, isRunFinished } from './runs';
 
-const SECTION_TITLES = ['Awaiting approval', 'Needs attention', 'Running now', 'Earlier'] as const;
+const SECTION_TITLES = ['Awaiting approval', 'Needs attention', 'In progress', 'Earlier'] as const;
 
 type SectionTitle = (typeof SECTION_TITLES)[number];
 
@@ -15,7 +15,7 @@ export type RunListItem = SectionTitle | WorkflowRunSummary;
 function getSectionTitle(run: WorkflowRunSummary, isCurrentFailure: boolean): SectionTitle {
   if (run.pendingGates.length > 0) return 'Awaiting approval';
   if (isCurrentFailure || run.state === 'unknown') return 'Needs attention';
-  return isRunFinished(run) ? 'Earlier' : 'Running now';
+  return isRunFinished(run) ? 'Earlier' : 'In progress';
 }
 
 /** Returns each non-empty section's title, followed by its runs, newest first. */

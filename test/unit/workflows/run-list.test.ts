@@ -47,7 +47,7 @@ describe('createRunListItems', () => {
     expect(listItemKeys('deploy', runs)).toEqual([
       ...['Awaiting approval', 'waiting'],
       ...['Needs attention', 'failed'],
-      ...['Running now', 'running'],
+      ...['In progress', 'running'],
       ...['Earlier', 'succeeded', 'recovered'],
     ]);
   });

@@ -1,12 +1,6 @@
-import { View } from 'react-native';
-
-import { Icon } from '@/components/ui/icon';
+import type { IconAppearance } from '@/components/ui/icon-tile';
 import { JOB_STATUS_APPEARANCES } from '@/components/ui/status-appearances';
-import type { StatusAppearance } from '@/components/ui/status-badge';
-import { TINT_CLASSES } from '@/components/ui/tone-classes';
 import type { Alert, AlertType, ServerNotice } from '@/types/alert';
-
-export type IconAppearance = Pick<StatusAppearance, 'icon' | 'tone'>;
 
 export const ALERT_APPEARANCES: Record<
   Exclude<AlertType, 'server_notice'> | ServerNotice,
@@ -28,12 +22,4 @@ export function getAlertAppearance(alert: Alert): IconAppearance {
   const { icon, tone } =
     ALERT_APPEARANCES[alert.type === 'server_notice' ? alert.notice : alert.type];
   return { icon, tone: alert.resolvedAt === null ? tone : 'muted' };
-}
-
-export function AlertIcon({ icon, tone }: IconAppearance) {
-  return (
-    <View className={`h-9 w-9 items-center justify-center rounded-lg ${TINT_CLASSES[tone]}`}>
-      <Icon name={icon} size={18} color={tone} />
-    </View>
-  );
 }

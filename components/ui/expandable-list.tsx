@@ -2,12 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from './button';
-import { RowGroup } from './list-row';
 
 /** Rows are added a page at a time, because the enclosing screen is not virtualized. */
 const PAGE_SIZE = 20;
 
-interface ExpandableRowsProps {
+interface ExpandableListProps {
   /** Each row needs a key. */
   rows: ReactNode[];
   collapsedCount: number;
@@ -15,7 +14,7 @@ interface ExpandableRowsProps {
   subject: string;
 }
 
-export function ExpandableRows({ rows, collapsedCount, subject }: ExpandableRowsProps) {
+export function ExpandableList({ rows, collapsedCount, subject }: ExpandableListProps) {
   const [pageCount, setPageCount] = useState(0);
   const visibleCount = collapsedCount + pageCount * PAGE_SIZE;
   const hiddenCount = rows.length - visibleCount;
@@ -25,7 +24,7 @@ export function ExpandableRows({ rows, collapsedCount, subject }: ExpandableRows
       : `Show ${hiddenCount} more`;
 
   return (
-    <RowGroup>
+    <>
       {rows.slice(0, visibleCount)}
       {rows.length > collapsedCount && (
         <View className="flex-row flex-wrap border-t border-line">
@@ -49,6 +48,6 @@ export function ExpandableRows({ rows, collapsedCount, subject }: ExpandableRows
           )}
         </View>
       )}
-    </RowGroup>
+    </>
   );
 }

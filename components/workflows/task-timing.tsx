@@ -1,3 +1,4 @@
+import { useIsDataCached } from '@/components/ui/cached-data';
 import { Text } from '@/components/ui/text';
 import { useClockValue } from '@/hooks/use-now';
 import type { TaskDefinition, WorkflowTask } from '@/types/workflow';
@@ -10,12 +11,14 @@ interface TaskFactsProps {
 }
 
 /** A task's duration and attempts, updated while it runs. */
-export function TaskFacts({ serverId, task, definition }: TaskFactsProps) {
-  const facts = useClockValue((now) => describeTaskFacts(task, definition, now), serverId);
-  if (facts === '') return null;
+export function TaskTiming({ serverId, task, definition }: TaskFactsProps) {
+  const isCached = useIsDataCached();
+  const text = useClockValue((now) => describeTaskFacts(task, definition, now), serverId);
+  // A cached task may have ended, so its elapsed time must not keep counting.
+  if (text === '' || (isCached && task.endedAt === null)) return null;
   return (
     <Text variant="footnote" color="muted">
-      {facts}
+      {text}
     </Text>
   );
 }

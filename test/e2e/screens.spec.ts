@@ -1,0 +1,83 @@
+import { startSampleFleet } from '@/dev/fake-daemon/sample-fleet';
+
+import {
+  listHorizontalOverflows,
+  listSeriousViolations,
+  listSmallTargets,
+} from '../support/accessibility';
+import { test as daemonTest, expect } from '../support/fake-daemon-test';
+import { getButton, getVisibleText, openDemo } from '../support/navigation';
+import { getField, pairServer, submitManualEntry } from '../support/pairing';
+import { filterScreens, visitScreens, waitForScreen } from '../support/screen-tree';
+import { DEMO_SCREEN_TREES, SCREEN_TREES } from '../support/screens';
+
+const PAIRING_OPTIONS = { name: 'Production_euwest1_primary_scheduler_cluster', pollSeconds: 30 };
+
+const test = daemonTest.extend({
+  daemon: async ({ startDaemon, addCleanup }, provide) => {
+    const daemon = await startDaemon({ jobs: [], workflows: [] });
+    addCleanup(startSampleFleet(daemon));
+    await provide(daemon);
+  },
+});
+
+test.use({ viewport: { width: 320, height: 568 } });
+test.describe.configure({ timeout: 300_000 });
+
+async function expectAccessibleLayout(page, screenName) {
+  expect.soft(await listSeriousViolations(page), `axe on ${screenName}`).toEqual([]);
+  expect.soft(await listSmallTargets(page), `small targets on ${screenName}`).toEqual([]);
+  expect.soft(await listHorizontalOverflows(page), `overflow on ${screenName}`).toEqual([]);
+}
+
+for (const tree of SCREEN_TREES) {
+  test(`the ${tree.name} screens are accessible at 320 px`, async ({ page, daemon }) => {
+    await pairServer(page, daemon, PAIRING_OPTIONS);
+
+    await visitScreens(page, tree, ({ name }) => expectAccessibleLayout(page, name));
+  });
+}
+
+test('the screens before pairing are accessible at 320 px', async ({ page }) => {
+  for (const path of ['/', '/no-such-route', '/servers/deleted', '/pair/manual']) {
+    await page.goto(path);
+    await page.getByRole('heading').first().waitFor();
+    await expectAccessibleLayout(page, path);
+  }
+
+  await submitManualEntry(page, 'http://127.0.0.1:1', 'token');
+  await getField(page, 'Name').waitFor();
+  await expectAccessibleLayout(page, '/pair/confirm');
+});
+
+test('Back opens the parent screen after a cold deep link', async ({ page, daemon }) => {
+  const links = [];
+  await pairServer(page, daemon, PAIRING_OPTIONS);
+  for (const tree of SCREEN_TREES) {
+    const routeTree = filterScreens(tree, ({ backPath, children }) =>
+      Boolean(backPath ?? children),
+    );
+    await visitScreens(
+      page,
+      routeTree,
+      (node) => node.backPath && links.push({ node, url: page.url() }),
+    );
+  }
+
+  for (const { node, url } of links) {
+    await page.goto(url);
+    await waitForScreen(page, node);
+    await getButton(page, 'Back').click();
+    await expect(page, node.name).toHaveURL(({ pathname }) => node.backPath.test(pathname));
+  }
+});
+
+test('the demo loads every screen without an error', async ({ page }) => {
+  await openDemo(page);
+
+  for (const tree of DEMO_SCREEN_TREES) {
+    await visitScreens(page, tree, ({ name }) =>
+      expect(getVisibleText(page, /^Could not/), name).toHaveCount(0),
+    );
+  }
+});
