@@ -60,7 +60,9 @@ function measureOffset({ formatter }: Zone, time: number): number {
   const parts = formatter.formatToParts(time);
   const getPart = (type: string) => Number(parts.find((part) => part.type === type)?.value);
   const midnight = Date.UTC(getPart('year'), getPart('month') - 1, getPart('day'));
-  return midnight + (getPart('hour') * 60 + getPart('minute')) * MINUTE_MS - time;
+  // Hermes on Android formats hour 0 as 24, even with `hourCycle: 'h23'`.
+  const hour = getPart('hour') % 24;
+  return midnight + (hour * 60 + getPart('minute')) * MINUTE_MS - time;
 }
 
 function measureInterval(zone: Zone, index: number): ZoneTransition {
