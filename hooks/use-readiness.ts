@@ -13,11 +13,11 @@ import {
   usePushRegistrationsStore,
 } from '@/store/push-registrations-store';
 import { useServers } from '@/store/servers-store';
-import { combineHolds } from '@/utils/paging/holds';
+import { combineSuppressions } from '@/utils/paging/suppression';
 import { getWorstStatus } from '@/utils/readiness/check';
-import { checkHolds } from '@/utils/readiness/holds-check';
 import { getPhoneChecks } from '@/utils/readiness/phone-checks';
 import { getServerChecks } from '@/utils/readiness/server-checks';
+import { checkSuppression } from '@/utils/readiness/suppression-check';
 import { findUnpushedAlerts, isPushOverdue } from '@/utils/readiness/unpushed-alerts';
 import { getWorstDelays } from '@/utils/readiness/worst-delay';
 
@@ -39,8 +39,8 @@ function useServerInputs() {
     const registration = registrations[server.id] ?? INITIAL_PUSH_REGISTRATION;
     const serverAlerts = server.pushEnabled ? alerts[server.id]?.values() : undefined;
     const unpushedAlerts = findUnpushedAlerts(serverAlerts ?? [], registration.pushExpectedSince);
-    const holds = combineHolds(phoneQuietHours, serverPagings[server.id], undefined);
-    return { server, registration, unpushedAlerts, holds, jobPagings: jobPagings[server.id] };
+    const suppression = combineSuppressions(phoneQuietHours, serverPagings[server.id], undefined);
+    return { server, registration, unpushedAlerts, suppression, jobPagings: jobPagings[server.id] };
   });
 }
 
@@ -55,7 +55,7 @@ export function useReadiness() {
 
   const isRelayDelivering =
     phone.socketState === 'open' && phone.quota !== null && !isQuotaExhausted(phone.quota);
-  const servers = serverInputs.map(({ server, registration, unpushedAlerts, ...holds }) => {
+  const servers = serverInputs.map(({ server, registration, unpushedAlerts, ...suppression }) => {
     const pushChecks = getServerChecks({
       server,
       registration,
@@ -66,10 +66,10 @@ export function useReadiness() {
         : null,
       now,
     });
-    const holdsCheck = checkHolds(server.id, holds, now);
+    const suppressionCheck = checkSuppression(server.id, suppression, now);
     return {
       server,
-      checks: holdsCheck ? [...pushChecks, { id: 'holds', ...holdsCheck }] : pushChecks,
+      checks: suppressionCheck ? [...pushChecks, { id: 'holds', ...suppressionCheck }] : pushChecks,
       isPushWorking:
         isRelayDelivering && ['passed', 'unknown'].includes(getWorstStatus(pushChecks)),
     };

@@ -1,14 +1,14 @@
 import { isEqual } from 'es-toolkit';
 
-import type { JobPaging, PagingHolds, PagingScope, ServerPaging } from '@/types/paging';
-import { NO_HOLDS } from '@/utils/paging/holds';
+import type { JobPaging, Suppression, PagingScope, ServerPaging } from '@/types/paging';
 import { DEFAULT_QUIET_HOURS } from '@/utils/paging/quiet-hours';
+import { NO_SUPPRESSION } from '@/utils/paging/suppression';
 
 import { createRecordStore } from './persistence/create-record-store';
 import { createServerCollectionStore } from './persistence/create-server-collection-store';
 import { createServerRecordStore } from './persistence/create-server-store';
 
-const DEFAULT_JOB_PAGING: JobPaging = { ...NO_HOLDS, isCritical: false };
+const DEFAULT_JOB_PAGING: JobPaging = { ...NO_SUPPRESSION, isCritical: false };
 
 export const usePhonePagingStore = createRecordStore('phone-paging', {
   quietHours: DEFAULT_QUIET_HOURS,
@@ -16,7 +16,7 @@ export const usePhonePagingStore = createRecordStore('phone-paging', {
 });
 
 const serverStore = createServerRecordStore<ServerPaging>('server-paging', {
-  ...NO_HOLDS,
+  ...NO_SUPPRESSION,
   isSilenceAlertOn: null,
 });
 
@@ -57,7 +57,7 @@ export function updateJobPaging(
   else jobStore.putItems(serverId, [[jobName, paging]]);
 }
 
-export function updateHolds(scope: PagingScope, changes: Partial<PagingHolds>): void {
+export function updateSuppression(scope: PagingScope, changes: Partial<Suppression>): void {
   if (scope.jobName === null) updateServerPaging(scope.serverId, changes);
   else updateJobPaging(scope.serverId, scope.jobName, changes);
 }

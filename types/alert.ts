@@ -4,7 +4,7 @@ import type { Run } from './run';
 export type ServerNotice = 'quorum_lost' | 'test' | 'undecryptable' | 'server_silent';
 
 /** What an alert refers to. The intake derives the alert's identity from it. */
-export type AlertSubject =
+type AlertSubject =
   | { type: 'run_failed'; jobName: string; nodeName: string | null; run: Run }
   | { type: `sla_${SlaCheck}`; jobName: string }
   | { type: 'workflow_failed'; workflowName: string; runKey: string }

@@ -9,18 +9,18 @@ export interface QuietHours {
 }
 
 /** What holds pages back, for one server, job or alert. */
-export interface PagingHolds {
+export interface Suppression {
   /** Epoch milliseconds on the phone's clock. */
   mutedUntil: number | null;
   /** In settings, null inherits the quiet hours of the server, or of the phone. */
   quietHours: QuietHours | null;
 }
 
-export interface JobPaging extends PagingHolds {
+export interface JobPaging extends Suppression {
   isCritical: boolean;
 }
 
-export interface ServerPaging extends PagingHolds {
+export interface ServerPaging extends Suppression {
   /** Null selects the default for the server's addresses. */
   isSilenceAlertOn: boolean | null;
 }

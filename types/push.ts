@@ -4,7 +4,7 @@ import type { ConnectionProblem } from './connection';
  * `pending`: the phone has not registered yet. `revoked`: the daemon no longer lists it.
  * `key_mismatch`: the daemon stored a key other than the one that the phone sent.
  */
-export type RegistrationState =
+type RegistrationState =
   'pending' | 'registered' | 'revoked' | 'key_mismatch' | 'not_configured' | 'scope_missing';
 
 /** `not_relayed`: the daemon could not hand the alert to the relay. */

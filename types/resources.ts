@@ -1,5 +1,5 @@
 /** Timestamps are epoch milliseconds on the daemon's clock. */
-export interface ResourceSample {
+interface ResourceSample {
   at: number;
   /** 100 is one full core. */
   cpuPercent: number;
@@ -22,7 +22,7 @@ export interface ResourceHistory {
   runs: RunResources[];
 }
 
-export interface LoadSample {
+interface LoadSample {
   at: number;
   cpuPercent: number;
   memoryPercent: number;

@@ -6,7 +6,7 @@ import {
   getGroupStatus,
   type IncidentStatus,
 } from '@/utils/incidents/attention';
-import { formatUntil } from '@/utils/paging/holds';
+import { formatUntil } from '@/utils/paging/suppression';
 
 export function useGroupAppearance(
   group: IncidentGroup,

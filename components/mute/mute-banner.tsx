@@ -7,47 +7,54 @@ import { Section } from '@/components/ui/section';
 import { SECOND_MS } from '@/constants/time';
 import { useNow } from '@/hooks/use-now';
 import {
-  updateHolds,
+  updateSuppression,
   useJobPagingStore,
   usePhonePagingStore,
   useServerPagingStore,
 } from '@/store/paging-settings-store';
 import { useServers } from '@/store/servers-store';
-import type { PagingHolds, PagingScope } from '@/types/paging';
-import { describeMute, describeQuietPeriod, NO_HOLDS } from '@/utils/paging/holds';
+import type { Suppression, PagingScope } from '@/types/paging';
+import { describeMute, describeQuietPeriod, NO_SUPPRESSION } from '@/utils/paging/suppression';
 
 const CLOCK_RESOLUTION_MS = 10 * SECOND_MS;
 
-interface ScopeHolds {
+interface ScopeSuppression {
   name: string;
   /** Null for the whole phone. */
   scope: PagingScope | null;
-  holds: PagingHolds;
+  suppression: Suppression;
 }
 
-function useScopeHolds(): ScopeHolds[] {
+function useScopeSuppressions(): ScopeSuppression[] {
   const quietHours = usePhonePagingStore((state) => state.quietHours);
   const serverPagings = useServerPagingStore();
   const jobPagings = useJobPagingStore();
   const servers = useServers();
-  const serverHolds = servers.flatMap(({ id: serverId, name }) => [
-    { name, scope: { serverId, jobName: null }, holds: serverPagings[serverId] ?? NO_HOLDS },
+  const serverSuppressions = servers.flatMap(({ id: serverId, name }) => [
+    {
+      name,
+      scope: { serverId, jobName: null },
+      suppression: serverPagings[serverId] ?? NO_SUPPRESSION,
+    },
     ...[...(jobPagings[serverId] ?? [])]
       .filter(([, paging]) => !paging.isCritical)
-      .map(([jobName, holds]) => ({
+      .map(([jobName, suppression]) => ({
         name: servers.length > 1 ? `${jobName} on ${name}` : jobName,
         scope: { serverId, jobName },
-        holds,
+        suppression,
       })),
   ]);
-  return [{ name: 'This phone', scope: null, holds: { ...NO_HOLDS, quietHours } }, ...serverHolds];
+  return [
+    { name: 'This phone', scope: null, suppression: { ...NO_SUPPRESSION, quietHours } },
+    ...serverSuppressions,
+  ];
 }
 
-function renderHoldRow({ name, scope, holds }: ScopeHolds, now: number) {
+function renderSuppressionRow({ name, scope, suppression }: ScopeSuppression, now: number) {
   const key = JSON.stringify(scope);
-  const mute = describeMute(holds, now);
+  const mute = describeMute(suppression, now);
   if (scope === null || mute === null) {
-    const quietPeriod = describeQuietPeriod(holds, now);
+    const quietPeriod = describeQuietPeriod(suppression, now);
     if (quietPeriod === null) return [];
     return <ListRow key={key} icon="moon" iconColor="link" title={name} subtitle={quietPeriod} />;
   }
@@ -57,7 +64,7 @@ function renderHoldRow({ name, scope, holds }: ScopeHolds, now: number) {
       accessibilityLabel={`Unmute ${name}`}
       variant="link"
       className="-my-1 -mr-3"
-      onPress={() => updateHolds(scope, { mutedUntil: null })}
+      onPress={() => updateSuppression(scope, { mutedUntil: null })}
     />
   );
   return (
@@ -75,7 +82,9 @@ function renderHoldRow({ name, scope, holds }: ScopeHolds, now: number) {
 /** Every mute and quiet period that is active now, so that none is forgotten. */
 export function MuteBanner() {
   const now = useNow(CLOCK_RESOLUTION_MS);
-  const rows = useScopeHolds().flatMap((scopeHolds) => renderHoldRow(scopeHolds, now));
+  const rows = useScopeSuppressions().flatMap((scopeSuppression) =>
+    renderSuppressionRow(scopeSuppression, now),
+  );
   if (rows.length === 0) return null;
   return (
     <View testID="mute-banner">

@@ -6,9 +6,9 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { DAY_MS, HOUR_MS } from '@/constants/time';
 import { useClockValue } from '@/hooks/use-now';
-import { updateHolds, useJobPaging, useServerPaging } from '@/store/paging-settings-store';
+import { updateSuppression, useJobPaging, useServerPaging } from '@/store/paging-settings-store';
 import type { PagingScope } from '@/types/paging';
-import { describeMute, INDEFINITE_MUTE } from '@/utils/paging/holds';
+import { describeMute, INDEFINITE_MUTE } from '@/utils/paging/suppression';
 
 const MUTE_OPTIONS = [
   { label: 'For 1 hour', durationMs: HOUR_MS },
@@ -35,7 +35,7 @@ export function MuteRow({ scope }: { scope: PagingScope }) {
 
   function setMutedUntil(mutedUntil: number | null): void {
     setIsSheetOpen(false);
-    updateHolds(scope, { mutedUntil });
+    updateSuppression(scope, { mutedUntil });
   }
 
   return (

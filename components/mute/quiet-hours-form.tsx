@@ -12,10 +12,10 @@ import { postToast } from '@/store/toast-store';
 import type { QuietHours } from '@/types/paging';
 import { DEFAULT_QUIET_HOURS, describeQuietHours } from '@/utils/paging/quiet-hours';
 import {
-  fromFormValues,
+  parseFormValues,
   quietHoursFormSchema,
   type QuietHoursFormValues,
-  toFormValues,
+  createFormValues,
 } from '@/utils/paging/quiet-hours-form';
 
 import { QuietPeriodFields } from './quiet-period-fields';
@@ -31,12 +31,12 @@ export function QuietHoursForm({ ownHours, parent, onSave }: QuietHoursFormProps
   const inheritedHours = parent?.quietHours ?? DEFAULT_QUIET_HOURS;
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(quietHoursFormSchema),
-    defaultValues: toFormValues(ownHours, inheritedHours),
+    defaultValues: createFormValues(ownHours, inheritedHours),
   });
   const { field: mode } = useController({ control, name: 'mode' });
 
   function saveValues(values: QuietHoursFormValues): void {
-    onSave(fromFormValues(values, ownHours ?? inheritedHours));
+    onSave(parseFormValues(values, ownHours ?? inheritedHours));
     reset(values);
     postToast('Quiet hours saved');
   }

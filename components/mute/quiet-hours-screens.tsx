@@ -1,6 +1,6 @@
 import { Screen } from '@/components/ui/screen';
 import { useQuietHours } from '@/hooks/use-quiet-hours';
-import { updateHolds, usePhonePagingStore } from '@/store/paging-settings-store';
+import { updateSuppression, usePhonePagingStore } from '@/store/paging-settings-store';
 import type { QuietHours } from '@/types/paging';
 import type { Server } from '@/types/server';
 import { getJobRoute, getServerSettingsRoute } from '@/utils/routes';
@@ -44,7 +44,7 @@ export function ScopeQuietHoursScreen({
       <QuietHoursForm
         ownHours={ownHours}
         parent={parent}
-        onSave={(quietHours) => updateHolds(scope, { quietHours })}
+        onSave={(quietHours) => updateSuppression(scope, { quietHours })}
       />
     </Screen>
   );

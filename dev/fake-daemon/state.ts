@@ -40,7 +40,7 @@ export interface FakePeer extends PeerModel {
   lastRuns: Map<string, RunRecord>;
 }
 
-export interface PairedDevice {
+interface PairedDevice {
   deviceId: string;
   name: string;
   /** Base64 X25519 key. */

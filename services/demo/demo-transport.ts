@@ -24,7 +24,7 @@ function parseRequest({ url, method, headers, signal }: TransportRequest): Daemo
   return { daemon, method, path, query, headers, credential, signal, now: daemon.getTime() };
 }
 
-function answerRequest(request: DaemonRequest): Reply {
+function handleRequest(request: DaemonRequest): Reply {
   try {
     if (request.method !== 'GET') throw new HttpError(403, 'the demo has only the view scope');
     const { route, parameters } = findRoute(ROUTES, request);
@@ -51,7 +51,7 @@ async function serveSocket(request: TransportRequest, listeners: SocketListeners
 export const demoTransport: Transport = {
   async sendRequest(transportRequest) {
     const request = parseRequest(transportRequest);
-    return encodeReply(answerRequest(request), request);
+    return encodeReply(handleRequest(request), request);
   },
 
   openSocket(target, listeners) {

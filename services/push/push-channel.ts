@@ -34,7 +34,7 @@ export interface PushChannel {
   checkHealth(): Promise<void>;
 }
 
-export interface PushChannelOptions {
+interface PushChannelOptions {
   transport: Transport;
   /** Without a trailing slash. */
   relayUrl: string;

@@ -23,26 +23,26 @@ export const createRelayChannel: PushChannelFactory = ({ transport, relayUrl, cr
     );
   }
 
-  async function register(request: RegistrationRequest) {
+  async function registerHandles(request: RegistrationRequest) {
     return registrationReplySchema.parse(await sendRequest('PUT', RELAY_PATHS.device, request));
   }
 
-  async function acknowledge(ids: string[]): Promise<void> {
+  async function acknowledgeAlerts(ids: string[]): Promise<void> {
     await sendRequest('POST', RELAY_PATHS.acks, { ids });
   }
 
   async function fetchBacklog(): Promise<AlertBatch> {
     return {
       ...backlogReplySchema.parse(await sendRequest('GET', RELAY_PATHS.backlog)),
-      acknowledge,
+      acknowledge: acknowledgeAlerts,
     };
   }
 
   return {
-    register,
+    register: registerHandles,
     fetchBacklog,
     async unregister() {
-      await register({ handleIds: [], proof: null });
+      await registerHandles({ handleIds: [], proof: null });
     },
     onAlert(listeners) {
       const target = { url: relayUrl + RELAY_PATHS.socket, headers, pinnedFingerprint: null };

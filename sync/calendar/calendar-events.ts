@@ -76,11 +76,15 @@ export async function listOwnEvents(
 async function runWrites(writes: (() => Promise<void>)[]): Promise<CalendarWriteResult> {
   if (isDemoOpen()) throw new Error('Calendar writes are not allowed while the demo is open');
   const result = { writeCount: 0, isStopped: false };
-  const stop = () => void (result.isStopped = true);
+  const stopWriting = () => void (result.isStopped = true);
   try {
     for (const write of writes) {
       if (result.isStopped) break;
-      const progress = { doneCount: result.writeCount, totalCount: writes.length, stop };
+      const progress = {
+        doneCount: result.writeCount,
+        totalCount: writes.length,
+        stop: stopWriting,
+      };
       useCalendarProgressStore.setState({ progress });
       await write();
       result.writeCount++;

@@ -11,7 +11,7 @@ import { getServer, getServers, useServersStore } from '@/store/servers-store';
 import { getIncidentKey } from '@/utils/alerts/identity';
 import type { PlanInput, TrayContents } from '@/utils/paging/notification-plan';
 
-import { getAlertHolds, getAlertJobPaging } from './alert-holds';
+import { getAlertSuppression, getAlertJobPaging } from './alert-suppression';
 import { listAppOutages } from './outages';
 import { readErrorLine } from '../incidents/read-error-line';
 
@@ -55,7 +55,7 @@ export function readPlanInput(tray: TrayContents): PlanInput {
     appOutages: listAppOutages(),
     phoneQuietHours: quietHours,
     gateCategory: requiresUnlockToApprove ? 'gate_with_unlock' : 'gate',
-    getHolds: getAlertHolds,
+    getSuppression: getAlertSuppression,
     getServerName: (serverId) => getServer(serverId)?.name ?? null,
     hasIncident: (alert) => getIncidentStates(alert.serverId).has(getIncidentKey(alert)),
     isCritical: ({ latestAlert }) => getAlertJobPaging(latestAlert)?.isCritical === true,

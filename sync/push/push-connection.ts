@@ -46,7 +46,7 @@ export function createPushConnection(services: AppServices) {
   const { keepAlive, lifecycle } = services;
   let subscription: { relayUrl: string; unsubscribe: () => void } | null = null;
 
-  function disconnect(): void {
+  function closeSocket(): void {
     subscription?.unsubscribe();
     subscription = null;
     usePushConnectionStore.setState({ socketState: 'closed' });
@@ -71,7 +71,7 @@ export function createPushConnection(services: AppServices) {
     const canRun = lifecycle.isForeground() || usePushConnectionStore.getState().isKeptAlive;
     const relayUrl = canRun ? activeRelayUrl : null;
     if (relayUrl === (subscription?.relayUrl ?? null)) return;
-    disconnect();
+    closeSocket();
     if (relayUrl === null) return;
     const channel = await createChannel(services, relayUrl);
     subscription = { relayUrl, unsubscribe: channel.onAlert(createListeners(services, relayUrl)) };
@@ -80,9 +80,9 @@ export function createPushConnection(services: AppServices) {
   return {
     // An update fails only while the secure store is unavailable, and the next one tries again.
     update: coalesceCalls(() => attemptAsync(updateConnection)),
-    disconnect,
+    closeSocket,
     stop() {
-      disconnect();
+      closeSocket();
       void updateKeepAlive(false);
     },
   };

@@ -65,7 +65,7 @@ export function startPush(services: AppServices): () => void {
     }),
     services.network.addChangeListener(() => {
       // A socket on the previous network looks open until its heartbeat fails.
-      connection.disconnect();
+      connection.closeSocket();
       applySettings();
     }),
     requestPermissionOnPushEnabled(services),

@@ -27,7 +27,7 @@ import { syncNotifications } from '../notifications/sync-notifications';
 import { pollServer } from '../polling/poll-server';
 
 /** iOS ends a background run after 30 s, and the polls of an unreachable daemon can take as long. */
-const DAEMON_CHECK_TIMEOUT_MS = 8 * SECOND_MS;
+const DAEMON_CHECK_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** True if the alert may be obsolete, or if its run may belong to a workflow task. */
 function needsDaemonCheck({ serverId, message }: OpenedAlert): boolean {

@@ -35,7 +35,6 @@ async function pairWithDaemon(daemon) {
 }
 
 const test = baseTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
   async startApp({}, provideFixture) {
     let daemon;
     await provideFixture(async (config, hasStateStore = true) => {
@@ -86,7 +85,10 @@ test('a failure outlives a restart without a state store, until a success', asyn
 test('failed retries are one incident with a row for each attempt', async ({ startApp }) => {
   const retry = { maximumRetries: 2, initialDelay: 0.2, maximumDelay: 1, backoffMultiplier: 1 };
   const app = await startApp({
-    jobs: [{ command: 'test ! -e marker', schedule: '*/10 * * * * * *', onFailure: { retry } }, { name: 'break', command: 'touch marker' }],
+    jobs: [
+      { command: 'test ! -e marker', schedule: '*/10 * * * * * *', onFailure: { retry } },
+      { name: 'break', command: 'touch marker' },
+    ],
   });
 
   await app.startJob('break');
@@ -115,7 +117,12 @@ test('of every-second, overlapping and pooled jobs, only a starved one breaches'
     jobs: [
       { name: 'frequent', command: 'true', schedule: EVERY_SECOND },
       { name: 'overlapping', command: 'sleep 3', schedule: EVERY_SECOND },
-      { name: 'exclusive', command: 'sleep 3', schedule: EVERY_SECOND, concurrencyPolicy: 'Forbid' },
+      {
+        name: 'exclusive',
+        command: 'sleep 3',
+        schedule: EVERY_SECOND,
+        concurrencyPolicy: 'Forbid',
+      },
       { name: 'pooled', command: 'sleep 1', schedule: '*/5 * * * * * *', pool: 'free' },
       { name: 'starved', command: 'true', schedule: '*/5 * * * * * *', pool: 'busy' },
       { name: 'blocker', command: 'while kill -0 $PPID; do sleep 1; done', pool: 'busy' },
@@ -125,5 +132,8 @@ test('of every-second, overlapping and pooled jobs, only a starved one breaches'
   await app.startJob('blocker');
   await app.pollUntil(() => app.getJobStatus('starved') === 'stale');
 
-  expect(app.listAlerts().map(({ title }) => title)).toEqual(['starved is late', 'starved is stale']);
+  expect(app.listAlerts().map(({ title }) => title)).toEqual([
+    'starved is late',
+    'starved is stale',
+  ]);
 });

@@ -16,7 +16,7 @@ function getFirstValue(point: ChartPoint): number {
 }
 
 /** Thins a one-line chart. It keeps both ends, the gaps, and each bucket's lowest and highest point. */
-export function thinPoints(points: ChartPoint[]): ChartPoint[] {
+export function downsamplePoints(points: ChartPoint[]): ChartPoint[] {
   if (points.length <= MAX_POINT_COUNT) return points;
   const bucketCount = MAX_POINT_COUNT / 2 - 1;
   const keptPoints = new Set([points[0], points.at(-1)]);

@@ -5,7 +5,7 @@ import type { ColorToken } from '@/constants/theme';
 import type { Chart } from '@/types/chart';
 import type { LoadHistory, RunResources } from '@/types/resources';
 
-import { insertGaps, thinPoints } from './points';
+import { insertGaps, downsamplePoints } from './points';
 import { formatChartValue } from './units';
 
 /** A step of more than this many sampling intervals means that the daemon was not sampling. */
@@ -47,7 +47,7 @@ function buildSampleChart(samples: Sample[], options: SampleChartOptions): Chart
     axisMaximum,
     resolution: 'second',
     lines: [{ label: title, color }],
-    points: thinPoints(insertGaps(points, maxStepMs)),
+    points: downsamplePoints(insertGaps(points, maxStepMs)),
     figure: isLive ? latestText : peakText,
     caption: isLive ? `Now · peak ${peakText}` : `Peak · average ${averageText}`,
     summary:

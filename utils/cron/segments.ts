@@ -25,7 +25,7 @@ interface DayPart {
 const dayPartsByZone = new QuickLRU<string, QuickLRU<number, DayPart[]>>({ maxSize: 64 });
 
 /** Yields the wall-time midnight of each matching day in `[from, until]`. */
-export function* iterateMatchingDays(
+function* iterateMatchingDays(
   schedule: CronSchedule,
   from: number,
   until: number,

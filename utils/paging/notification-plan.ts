@@ -3,9 +3,8 @@ import { uniq } from 'es-toolkit';
 import type { Alert } from '@/types/alert';
 import type { Incident } from '@/types/incident';
 import type { AppNotification } from '@/types/notification';
-import type { PagingHolds, QuietHours } from '@/types/paging';
+import type { Suppression, QuietHours } from '@/types/paging';
 
-import { getReleaseTime } from './holds';
 import {
   createLiveRequests,
   createReminders,
@@ -23,6 +22,7 @@ import { decidePaging, type PagingDecision, postponePage } from './paging-decisi
 import { skipQuietHours } from './quiet-hours';
 import { assignSounds, type PlayedSound, type Post, type PostRequest } from './sound-limit';
 import { createStandaloneNotifications } from './standalone-notifications';
+import { getReleaseTime } from './suppression';
 
 /** What the app has handed to the OS. A notification that the user dismissed stays in it. */
 export interface NotificationLedger {
@@ -41,7 +41,7 @@ export interface PlanInput extends IncidentContext {
   pendingAlerts: Alert[];
   appOutages: AppOutage[];
   phoneQuietHours: QuietHours;
-  getHolds: (alert: Alert) => PagingHolds;
+  getSuppression: (alert: Alert) => Suppression;
   hasIncident: (alert: Alert) => boolean;
   ledger: NotificationLedger;
   tray: TrayContents;
@@ -59,13 +59,19 @@ export interface NotificationPlan {
   expiresAt: number;
 }
 
-function decideIncidents({ incidents, getHolds, ledger, tray, now }: PlanInput): PagingDecision[] {
+function decideIncidents({
+  incidents,
+  getSuppression,
+  ledger,
+  tray,
+  now,
+}: PlanInput): PagingDecision[] {
   function wasReminderDelivered(reminderAt: number): boolean {
     const id = getReminderId(reminderAt);
     return id in ledger.signatures && !tray.scheduledIds.includes(id);
   }
   return incidents.map((incident) =>
-    decidePaging(incident, getHolds(incident.latestAlert), { now, wasReminderDelivered }),
+    decidePaging(incident, getSuppression(incident.latestAlert), { now, wasReminderDelivered }),
   );
 }
 
@@ -95,11 +101,11 @@ function createNoticeRequest(notification: AppNotification): PostRequest {
 
 /** Every notification that belongs in the tray now, with the sounds that the rate limit allows. */
 function createPosts(decisions: PagingDecision[], input: PlanInput) {
-  const { pendingAlerts, getHolds, ledger, tray, now } = input;
-  const isHeld = (alert: Alert) => getReleaseTime(getHolds(alert), now) > now;
+  const { pendingAlerts, getSuppression, ledger, tray, now } = input;
+  const isSuppressed = (alert: Alert) => getReleaseTime(getSuppression(alert), now) > now;
   const notices = [
     ...createOutageNotifications(input),
-    ...createStandaloneNotifications(pendingAlerts, { ...input, isHeld }),
+    ...createStandaloneNotifications(pendingAlerts, { ...input, isSuppressed }),
   ];
   const requests = [...createLiveRequests(decisions, input), ...notices.map(createNoticeRequest)];
   return assignSounds(requests, {

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@/constants/time';
 import type { Incident, IncidentState } from '@/types/incident';
-import type { PagingHolds } from '@/types/paging';
+import type { Suppression } from '@/types/paging';
 
-import { getReleaseTime, isMuted } from './holds';
+import { getReleaseTime, isMuted } from './suppression';
 
 /** A delivered reminder is left alone for this long, because removing it would cut off its sound. */
 const REMINDER_GRACE_MS = 15 * SECOND_MS;
@@ -43,14 +43,14 @@ export function postponePage(
 /** Decides how one open incident is presented, under the mute and quiet hours that apply to it. */
 export function decidePaging(
   incident: Incident,
-  holds: PagingHolds,
+  suppression: Suppression,
   { now, wasReminderDelivered }: DecisionContext,
 ): PagingDecision {
   const { state, latestAlert } = incident;
   const unchanged = { incident, nextState: state, expiresAt: Infinity };
   if (!state || state.phase === 'acknowledged') return { ...unchanged, presentation: 'hide' };
   // Quiet hours hold new pages only. A mute also withdraws a page, and repeats it when it ends.
-  if (state.phase === 'paged' && !isMuted(holds, now)) {
+  if (state.phase === 'paged' && !isMuted(suppression, now)) {
     return { ...unchanged, presentation: 'show' };
   }
 
@@ -58,12 +58,12 @@ export function decidePaging(
   if (state.phase !== 'paged' && state.reminderAt !== null && state.reminderAt <= now) {
     const expiresAt = state.reminderAt + REMINDER_GRACE_MS;
     if (now < expiresAt) return { ...unchanged, presentation: 'schedule', expiresAt };
-    if (wasReminderDelivered(state.reminderAt) && !isMuted(holds, now)) {
+    if (wasReminderDelivered(state.reminderAt) && !isMuted(suppression, now)) {
       return { ...unchanged, nextState: pagedState, presentation: 'show' };
     }
   }
 
-  const releaseAt = getReleaseTime(holds, Math.max(now, state.snoozedUntil ?? 0));
+  const releaseAt = getReleaseTime(suppression, Math.max(now, state.snoozedUntil ?? 0));
   if (releaseAt <= now) return { ...unchanged, nextState: pagedState, presentation: 'page' };
 
   return postponePage(incident, 'due', releaseAt);

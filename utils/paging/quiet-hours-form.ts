@@ -46,7 +46,7 @@ export const quietHoursFormSchema = z
 export type QuietHoursFormValues = z.infer<typeof quietHoursFormSchema>;
 
 /** A null `quietHours` is inherited, and `inherited` then fills the fields. */
-export function toFormValues(
+export function createFormValues(
   quietHours: QuietHours | null,
   inherited: QuietHours,
 ): QuietHoursFormValues {
@@ -61,7 +61,7 @@ export function toFormValues(
 }
 
 /** The times are not validated while the mode is `off`, so `fallback` replaces an invalid one. */
-export function fromFormValues(
+export function parseFormValues(
   values: QuietHoursFormValues,
   fallback: QuietHours,
 ): QuietHours | null {

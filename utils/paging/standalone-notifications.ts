@@ -10,7 +10,7 @@ import { isStandaloneNotice } from '../incidents/collect-incidents';
 import { formatShortList } from '../incidents/incident-text';
 
 interface StandaloneContext extends ContentContext {
-  isHeld: (alert: Alert) => boolean;
+  isSuppressed: (alert: Alert) => boolean;
   /** True if an incident of the same job or workflow is open, or was until now. */
   hasIncident: (alert: Alert) => boolean;
 }
@@ -19,7 +19,7 @@ function createNoticeNotifications(alerts: Alert[], context: StandaloneContext):
   const notifications = alerts.flatMap((alert) => {
     if (alert.type !== 'server_notice' || !isStandaloneNotice(alert)) return [];
     // The user asked for a test, so it breaks through. An unreadable alert may be a gate, so it shows.
-    const isSilent = alert.notice === 'test' ? alert.isDelayed : context.isHeld(alert);
+    const isSilent = alert.notice === 'test' ? alert.isDelayed : context.isSuppressed(alert);
     const id = `${alert.notice}/${alert.serverId}`;
     return { ...createAlertNotification(id, alert, context), pageId: isSilent ? null : alert.id };
   });
@@ -34,7 +34,7 @@ function createRecoveryNotifications(
   const recoveredAlerts = alerts
     .filter(isFailureEvent)
     .filter((alert) => alert.resolvedAt !== null)
-    .filter((alert) => !context.hasIncident(alert) && !context.isHeld(alert));
+    .filter((alert) => !context.hasIncident(alert) && !context.isSuppressed(alert));
 
   return Object.values(groupBy(recoveredAlerts, ({ serverId }) => serverId)).flatMap((failures) => {
     const alert = failures.at(-1);

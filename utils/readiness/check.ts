@@ -1,4 +1,4 @@
-export type FixAction =
+type FixAction =
   | 'request_permission'
   | 'open_app_settings'
   | 'open_battery_settings'

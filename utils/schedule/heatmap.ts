@@ -15,7 +15,7 @@ import {
   type WeekGrid,
 } from './week-grid';
 
-export interface CellJob {
+interface CellJob {
   jobName: string;
   count: number;
 }

@@ -26,7 +26,7 @@ export function serializePause({ since, until, note, by }: Pause) {
   return { since: formatTimestamp(since), until: formatTimestamp(until), note, by, channel: 'api' };
 }
 
-export function serializeSla({ slaThresholds, breach }: JobModel) {
+function serializeSla({ slaThresholds, breach }: JobModel) {
   if (!slaThresholds) return undefined;
   const checks = [...SLA_CHECKS_BY_WIRE_NAME];
   const breaches = checks.flatMap(([wireName, check]) => {

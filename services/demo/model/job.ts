@@ -4,8 +4,7 @@ import type { LogSource } from './log';
 
 export type RunOutcome = 'success' | 'failure' | 'cancelled' | 'skipped' | 'unknown';
 
-export type RunTrigger =
-  'schedule' | 'manual' | 'retry' | 'dependency' | 'api' | 'catchup' | 'reboot';
+type RunTrigger = 'schedule' | 'manual' | 'retry' | 'dependency' | 'api' | 'catchup' | 'reboot';
 
 export interface ResourceSample {
   at: number;

@@ -7,7 +7,7 @@ import { getClusterServerIds } from '@/store/server-state';
 import { deleteServer } from '@/sync/pairing/edit-server';
 import { addPolledServer } from '@/test/support/polled-server';
 import { createTestServices } from '@/test/support/test-services';
-import { INDEFINITE_MUTE } from '@/utils/paging/holds';
+import { INDEFINITE_MUTE } from '@/utils/paging/suppression';
 
 const JOB = 'backup';
 const NODE_NAMES = ['node-a', 'node-b', 'node-c'];

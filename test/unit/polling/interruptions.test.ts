@@ -4,6 +4,8 @@ import { nodeTransport } from '@/dev/node-transport';
 import { getConnection } from '@/store/connections-store';
 import { flushRecords } from '@/store/persistence/records';
 import { getServerState } from '@/store/server-state';
+import { updateServer } from '@/store/servers-store';
+import { getActionDenial } from '@/sync/action-permission';
 import { runBackgroundSync } from '@/sync/background-sync';
 import { addPolledServer } from '@/test/support/polled-server';
 import { createTestServices, reloadStores } from '@/test/support/test-services';
@@ -185,6 +187,19 @@ describe('after the first poll', () => {
     expect(app.getJobStatus(JOB)).toBe('failed');
   });
 
+  test('a failure on another daemon pages after re-pairing', async () => {
+    daemon.finishRun(JOB);
+    await app.pollDaemon();
+    await daemon.close();
+    daemon = await startFakeDaemon({ nodeName: 'other', jobs: [{ name: JOB }] });
+    addPastFailure();
+
+    await updateServer(app.server.id, { baseUrl: daemon.url });
+    await app.pollDaemon();
+
+    expect(services.notifications.getSoundCount()).toBe(1);
+  });
+
   test('no command, log line or token leaves the encrypted records', async () => {
     daemon.updateJob(JOB, { command: 'backup --password=hunter2' });
     daemon.failRun(JOB, { lines: ['bad password hunter2'], failReason: 'hunter2' });
@@ -198,6 +213,19 @@ describe('after the first poll', () => {
     expect(output).toContain('backup failed');
     expect(output).not.toMatch(new RegExp(`hunter2|${daemon.token}`));
   });
+});
+
+test('a second server still pages without Pro', async () => {
+  const otherDaemon = await startFakeDaemon({ nodeName: 'other', jobs: [{ name: JOB }] });
+  const { server } = await addPolledServer(services, otherDaemon);
+  await runBackgroundSync(services);
+
+  otherDaemon.failRun(JOB);
+  await runBackgroundSync(services);
+  await otherDaemon.close();
+
+  expect(getActionDenial(server, 'control')).toMatch(/without Pro/);
+  expect(services.notifications.getSoundCount()).toBe(1);
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { getDeviceIdentity, signWithDeviceKey } from '@/sync/device-identity';
 import { createTestServices } from '@/test/support/test-services';
 
 /** The identity is cached for each secure store object, so a copy reads it as a new launch does. */
-function relaunch(services) {
+function restartApp(services) {
   return { ...services, secureStore: { ...services.secureStore } };
 }
 
@@ -15,7 +15,7 @@ test('concurrent first calls create one identity, which survives a restart', asy
     getDeviceIdentity(services),
     getDeviceIdentity(services),
   ]);
-  const reloaded = await getDeviceIdentity(relaunch(services));
+  const reloaded = await getDeviceIdentity(restartApp(services));
 
   expect([second.deviceId, reloaded.deviceId]).toEqual([first.deviceId, first.deviceId]);
   expect(reloaded.getSealingKey('xwing').publicKey).toEqual(first.getSealingKey('xwing').publicKey);
@@ -24,7 +24,7 @@ test('concurrent first calls create one identity, which survives a restart', asy
 test('an unavailable secure store does not replace the identity', async () => {
   const services = await createTestServices();
   const { deviceId } = await getDeviceIdentity(services);
-  const relaunched = relaunch(services);
+  const relaunched = restartApp(services);
   jest.spyOn(relaunched.secureStore, 'getSecret').mockRejectedValueOnce(new Error('locked'));
 
   await expect(getDeviceIdentity(relaunched)).rejects.toThrow('locked');

@@ -2,13 +2,13 @@ import { MINUTE_MS } from '@/constants/time';
 import { INITIAL_PUSH_REGISTRATION } from '@/store/push-registrations-store';
 import { buildAlert, buildJob, buildRun, buildServer } from '@/test/support/builders';
 import { createGateEvent, createRunFailedEvent, createSlaEvent } from '@/utils/alerts/events';
-import { INDEFINITE_MUTE, NO_HOLDS } from '@/utils/paging/holds';
 import { DEFAULT_QUIET_HOURS } from '@/utils/paging/quiet-hours';
+import { INDEFINITE_MUTE, NO_SUPPRESSION } from '@/utils/paging/suppression';
 import { formatQuotaReset, getCurrentQuota } from '@/utils/push/quota';
 import { getWorstStatus } from '@/utils/readiness/check';
-import { checkHolds } from '@/utils/readiness/holds-check';
 import { getPhoneChecks, type PhoneState } from '@/utils/readiness/phone-checks';
 import { getServerChecks } from '@/utils/readiness/server-checks';
+import { checkSuppression } from '@/utils/readiness/suppression-check';
 import { findUnpushedAlerts, isPushOverdue } from '@/utils/readiness/unpushed-alerts';
 import { getWorstDelays } from '@/utils/readiness/worst-delay';
 
@@ -109,11 +109,18 @@ test.each([
   [{ quietHours: { ...DEFAULT_QUIET_HOURS, isEnabled: true } }, {}, 'Quiet hours hold alerts back'],
   [{}, { mutedUntil: NOW + 1 }, '1 job muted or in quiet hours'],
   [{}, { mutedUntil: NOW + 1, isCritical: true }, undefined],
-])('server holds %j and job holds %j warn with %s', (serverHolds, jobHolds, expectedTitle) => {
-  const holds = { ...NO_HOLDS, ...serverHolds };
-  const jobPagings = new Map([['backup', { ...NO_HOLDS, isCritical: false, ...jobHolds }]]);
-  expect(checkHolds('server-1', { holds, jobPagings }, NOW)?.title).toBe(expectedTitle);
-});
+])(
+  'server holds %j and job holds %j warn with %s',
+  (serverSuppressions, jobSuppressions, expectedTitle) => {
+    const suppression = { ...NO_SUPPRESSION, ...serverSuppressions };
+    const jobPagings = new Map([
+      ['backup', { ...NO_SUPPRESSION, isCritical: false, ...jobSuppressions }],
+    ]);
+    expect(checkSuppression('server-1', { suppression, jobPagings }, NOW)?.title).toBe(
+      expectedTitle,
+    );
+  },
+);
 
 describe('hooks that are off', () => {
   function buildFailure(minutesAgo, sources = ['poll'], runChanges = {}) {

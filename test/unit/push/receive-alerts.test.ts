@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@/constants/time';
 import { getAlerts } from '@/store/alerts-store';
+import { getConnection } from '@/store/connections-store';
 import { getKeptLogs, getTaskSubject, selectSubjectLogs } from '@/store/kept-logs-store';
 import { flushRecords } from '@/store/persistence/records';
 import { decideGate } from '@/sync/gates/decide-gate';
@@ -216,6 +217,22 @@ describe('an alert over 10 minutes old', () => {
     await deliverLate(harness);
 
     expect(getAlerts(harness.server.id)).toMatchObject([{ isDelayed: true, resolvedAt: null }]);
-    expect(harness.services.notifications.getShown()).toHaveLength(1);
+    expect(harness.services.notifications.getHistory()).toMatchObject([
+      { hasSound: true, body: expect.stringContaining('Arrived late') },
+    ]);
+  });
+
+  test('pages before the poll of an unresponsive daemon times out', async () => {
+    const harness = await createRegisteredHarness();
+    harness.daemon.failRun('backup-db');
+    harness.daemon.setFault('hang');
+
+    const delivery = deliverLate(harness);
+    await waitUntil(() => getAlerts(harness.server.id).length === 1);
+
+    expect(getConnection(harness.server.id).failureCount).toBe(0);
+    await harness.daemon.stop();
+    await delivery;
+    expect(harness.services.notifications.getSoundCount()).toBe(1);
   });
 });

@@ -4,7 +4,7 @@ import type { SocketListeners } from '@/services/transport/transport';
 
 const QUOTA = { month: '2027-01', count: 0, limit: 500, proStatus: 'none' };
 
-async function subscribe() {
+async function openSubscription() {
   const sockets: (SocketListeners & { sendText: jest.Mock; close: jest.Mock })[] = [];
   const transport = {
     sendRequest: jest.fn(),
@@ -29,7 +29,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 test('a socket that answers its pings stays open', async () => {
-  const { sockets } = await subscribe();
+  const { sockets } = await openSubscription();
   for (let pingCount = 1; pingCount <= 3; pingCount++) {
     await jest.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS);
     expect(sockets[0].sendText).toHaveBeenNthCalledWith(pingCount, '{"type":"ping"}');
@@ -39,7 +39,7 @@ test('a socket that answers its pings stays open', async () => {
 });
 
 test('a socket that misses a pong is replaced', async () => {
-  const { sockets, listeners } = await subscribe();
+  const { sockets, listeners } = await openSubscription();
   await jest.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS + 17_000);
 
   expect(listeners.onFailure.mock.calls).toEqual([[{ kind: 'timeout' }]]);
@@ -48,14 +48,14 @@ test('a socket that misses a pong is replaced', async () => {
 });
 
 test('a malformed message ends the connection', async () => {
-  const { sockets, listeners } = await subscribe();
+  const { sockets, listeners } = await openSubscription();
   sockets[0].onMessage('<html>');
   await jest.advanceTimersByTimeAsync(0);
   expect(listeners.onFailure).toHaveBeenCalledWith({ kind: 'invalid_response' });
 });
 
 test('reconnection backs off to between 15 and 30 seconds', async () => {
-  const { sockets, listeners } = await subscribe();
+  const { sockets, listeners } = await openSubscription();
   listeners.prepareConnection.mockRejectedValue(new Error('refused'));
   sockets[0].onClose(null);
   await jest.advanceTimersByTimeAsync(60_000);
@@ -67,7 +67,7 @@ test('reconnection backs off to between 15 and 30 seconds', async () => {
 });
 
 test('unsubscribing closes the socket and leaves no timer', async () => {
-  const { sockets, listeners, unsubscribe } = await subscribe();
+  const { sockets, listeners, unsubscribe } = await openSubscription();
   unsubscribe();
   await jest.advanceTimersByTimeAsync(0);
 

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { insertGaps, MAX_POINT_COUNT, splitLine, thinPoints } from '@/utils/charts/points';
+import { insertGaps, MAX_POINT_COUNT, splitLine, downsamplePoints } from '@/utils/charts/points';
 import { createValueAxis, formatPercent } from '@/utils/charts/units';
 import { getUsualDuration } from '@/utils/trends/usual-duration';
 
@@ -12,17 +12,17 @@ const createSuccesses = (durations) =>
 describe('thinPoints', () => {
   it('keeps the extremes and both ends within the point limit', () => {
     const valuesArbitrary = fc.array(fc.nat(1e6), { minLength: 1, maxLength: 2000, size: 'max' });
-    const summarize = (values) => [
+    const summarizeValues = (values) => [
       values[0],
       values.at(-1),
       Math.min(...values),
       Math.max(...values),
     ];
     const property = fc.property(valuesArbitrary, (values) => {
-      const keptValues = thinPoints(createPoints(values)).map((point) => point.values[0]);
+      const keptValues = downsamplePoints(createPoints(values)).map((point) => point.values[0]);
 
       expect(keptValues.length).toBeLessThanOrEqual(MAX_POINT_COUNT);
-      expect(summarize(keptValues)).toEqual(summarize(values));
+      expect(summarizeValues(keptValues)).toEqual(summarizeValues(values));
     });
     fc.assert(property, { seed: 5, numRuns: 50 });
   });
@@ -30,7 +30,7 @@ describe('thinPoints', () => {
   it('keeps a gap', () => {
     const points = createPoints(range(1000)).filter(({ at }) => at < 400 || at > 500);
 
-    expect(splitLine(thinPoints(insertGaps(points, 3)), 0)).toHaveLength(2);
+    expect(splitLine(downsamplePoints(insertGaps(points, 3)), 0)).toHaveLength(2);
   });
 });
 

@@ -1,29 +1,29 @@
-import type { JobPaging, PagingHolds } from '@/types/paging';
+import type { JobPaging, Suppression } from '@/types/paging';
 
 import { formatCount } from '../format';
 import type { CheckResult } from './check';
-import { describeMute, isMuted } from '../paging/holds';
 import { describeQuietHours } from '../paging/quiet-hours';
+import { describeMute, isMuted } from '../paging/suppression';
 
 const EXCEPTIONS = 'Gates and critical jobs still alert you.';
 
-export interface ServerHolds {
+export interface ServerSuppression {
   /** The server's mute, and its own quiet hours or else the phone's. */
-  holds: PagingHolds;
+  suppression: Suppression;
   jobPagings: ReadonlyMap<string, JobPaging> | undefined;
 }
 
 /** Null unless the user's own settings delay the server's alerts, now or in their quiet hours. */
-export function checkHolds(
+export function checkSuppression(
   serverId: string,
-  { holds, jobPagings }: ServerHolds,
+  { suppression, jobPagings }: ServerSuppression,
   now: number,
 ): CheckResult | null {
   const fix = { action: 'open_server_settings', label: 'Change', serverId } as const;
-  const mute = describeMute(holds, now);
+  const mute = describeMute(suppression, now);
   if (mute !== null) return { status: 'warning', title: mute, detail: EXCEPTIONS, fix };
-  if (holds.quietHours?.isEnabled) {
-    const detail = `${describeQuietHours(holds.quietHours)}. ${EXCEPTIONS}`;
+  if (suppression.quietHours?.isEnabled) {
+    const detail = `${describeQuietHours(suppression.quietHours)}. ${EXCEPTIONS}`;
     return { status: 'warning', title: 'Quiet hours hold alerts back', detail, fix };
   }
 

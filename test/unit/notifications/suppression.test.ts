@@ -6,8 +6,8 @@ import {
   usePhonePagingStore,
 } from '@/store/paging-settings-store';
 import { createPager, type Pager, START_TIME } from '@/test/support/pager';
-import { INDEFINITE_MUTE } from '@/utils/paging/holds';
 import { DEFAULT_QUIET_HOURS } from '@/utils/paging/quiet-hours';
+import { INDEFINITE_MUTE } from '@/utils/paging/suppression';
 
 const END_TIME = START_TIME + HOUR_MS;
 const MIDDAY_HOURS = {

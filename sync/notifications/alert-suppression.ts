@@ -4,9 +4,9 @@ import { getJobPaging, getServerPaging, usePhonePagingStore } from '@/store/pagi
 import { findNodeServerId } from '@/store/run-location';
 import { getClusterServerIds } from '@/store/server-state';
 import type { Alert } from '@/types/alert';
-import type { JobPaging, PagingHolds } from '@/types/paging';
+import type { JobPaging, Suppression } from '@/types/paging';
 import { getAlertJobName } from '@/utils/incidents/collect-incidents';
-import { combineHolds, getReleaseTime, NO_HOLDS } from '@/utils/paging/holds';
+import { combineSuppressions, getReleaseTime, NO_SUPPRESSION } from '@/utils/paging/suppression';
 
 /** A job's settings on any saved node of a cluster apply to the whole cluster. */
 export function getAlertJobPaging(alert: Alert): JobPaging | undefined {
@@ -29,12 +29,15 @@ function listAffectedServerIds(alert: Alert): string[] {
 }
 
 /** The mute and the quiet hours that apply to an alert. Among several servers, the first to end. */
-export function getAlertHolds(alert: Alert): PagingHolds {
-  if (alert.type === 'gate_pending') return NO_HOLDS;
+export function getAlertSuppression(alert: Alert): Suppression {
+  if (alert.type === 'gate_pending') return NO_SUPPRESSION;
   const { quietHours } = usePhonePagingStore.getState();
   const jobPaging = getAlertJobPaging(alert);
-  const serverHolds = listAffectedServerIds(alert).map((id) =>
-    combineHolds(quietHours, getServerPaging(id), jobPaging),
+  const serverSuppressions = listAffectedServerIds(alert).map((id) =>
+    combineSuppressions(quietHours, getServerPaging(id), jobPaging),
   );
-  return minBy(serverHolds, (holds) => getReleaseTime(holds, Date.now())) ?? NO_HOLDS;
+  return (
+    minBy(serverSuppressions, (suppression) => getReleaseTime(suppression, Date.now())) ??
+    NO_SUPPRESSION
+  );
 }

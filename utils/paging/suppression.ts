@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 
-import type { JobPaging, PagingHolds, QuietHours } from '@/types/paging';
+import type { JobPaging, Suppression, QuietHours } from '@/types/paging';
 
 import { skipQuietHours } from './quiet-hours';
 
@@ -9,27 +9,27 @@ import { skipQuietHours } from './quiet-hours';
 export const INDEFINITE_MUTE = Number.MAX_SAFE_INTEGER;
 
 /** Gates and critical jobs use it, so they break through. */
-export const NO_HOLDS: PagingHolds = { mutedUntil: null, quietHours: null };
+export const NO_SUPPRESSION: Suppression = { mutedUntil: null, quietHours: null };
 
 /** The longer mute applies, and the most specific quiet hours. */
-export function combineHolds(
+export function combineSuppressions(
   phoneQuietHours: QuietHours,
-  server: PagingHolds | undefined,
+  server: Suppression | undefined,
   job: JobPaging | undefined,
-): PagingHolds {
-  if (job?.isCritical) return NO_HOLDS;
+): Suppression {
+  if (job?.isCritical) return NO_SUPPRESSION;
   return {
     mutedUntil: Math.max(server?.mutedUntil ?? 0, job?.mutedUntil ?? 0),
     quietHours: job?.quietHours ?? server?.quietHours ?? phoneQuietHours,
   };
 }
 
-export function isMuted({ mutedUntil }: PagingHolds, now: number): boolean {
+export function isMuted({ mutedUntil }: Suppression, now: number): boolean {
   return mutedUntil !== null && mutedUntil > now;
 }
 
 /** The first time from `time` on at which a page is allowed, or Infinity. */
-export function getReleaseTime({ mutedUntil, quietHours }: PagingHolds, time: number): number {
+export function getReleaseTime({ mutedUntil, quietHours }: Suppression, time: number): number {
   if (mutedUntil === INDEFINITE_MUTE) return Infinity;
   return skipQuietHours(quietHours, Math.max(time, mutedUntil ?? 0));
 }
@@ -41,12 +41,14 @@ export function formatUntil(endsAt: number, now: number): string {
 }
 
 /** For example `Muted until 07:00`. Null if there is no mute now. */
-export function describeMute(holds: PagingHolds, now: number): string | null {
-  return isMuted(holds, now) ? `Muted ${formatUntil(holds.mutedUntil ?? now, now)}` : null;
+export function describeMute(suppression: Suppression, now: number): string | null {
+  return isMuted(suppression, now)
+    ? `Muted ${formatUntil(suppression.mutedUntil ?? now, now)}`
+    : null;
 }
 
 /** For example `Quiet until 07:00`. Null outside quiet hours. */
-export function describeQuietPeriod({ quietHours }: PagingHolds, now: number): string | null {
+export function describeQuietPeriod({ quietHours }: Suppression, now: number): string | null {
   const quietUntil = skipQuietHours(quietHours, now);
   return quietUntil > now ? `Quiet ${formatUntil(quietUntil, now)}` : null;
 }
