@@ -34,6 +34,14 @@ async function loadEncryptionKey({ secureStore, random }: StorageServices): Prom
   return key;
 }
 
+/** Returns JSON in which every character outside ASCII is an escape sequence. */
+function serializeAsAscii(value: unknown): string {
+  return JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 /** Rejects while the secure store is unavailable, as it is before the first unlock. */
 export async function openRecordStorage(services: StorageServices): Promise<RecordStorage> {
   const cipher = await services.createRecordCipher(await loadEncryptionKey(services));
@@ -57,7 +65,7 @@ export async function openRecordStorage(services: StorageServices): Promise<Reco
     },
 
     async writeRecord(key, value) {
-      await entries.writeEntry(key, await cipher.sealText(JSON.stringify(value), key));
+      await entries.writeEntry(key, await cipher.sealText(serializeAsAscii(value), key));
     },
 
     deleteRecord: entries.deleteEntry,

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { groupBy, range } from 'es-toolkit';
 
 import { createServerStore } from './create-server-store';
 import { getServerRecord, setServerRecord } from './server-records';
@@ -14,17 +14,14 @@ function getShardIndex(itemKey: string): number {
   return hash % SHARD_COUNT;
 }
 
-/** Returns the entries of each shard in which an item was added, replaced or removed. */
-function collectChangedShards<Item>(
+/** Returns the keys of the items that were added, replaced or removed. */
+function listChangedKeys<Item>(
   items: ReadonlyMap<string, Item>,
   previousItems: ReadonlyMap<string, Item>,
-): Map<number, [string, Item][]> {
-  const shards = new Map<number, [string, Item][]>();
-  for (const key of [...items.keys(), ...previousItems.keys()]) {
-    if (items.get(key) !== previousItems.get(key)) shards.set(getShardIndex(key), []);
-  }
-  for (const [key, item] of items) shards.get(getShardIndex(key))?.push([key, item]);
-  return shards;
+): string[] {
+  const writtenKeys = [...items.keys()].filter((key) => items.get(key) !== previousItems.get(key));
+  const removedKeys = [...previousItems.keys()].filter((key) => !items.has(key));
+  return [...writtenKeys, ...removedKeys];
 }
 
 /**
@@ -33,17 +30,25 @@ function collectChangedShards<Item>(
  * is not preserved.
  */
 export function createServerCollectionStore<Item>(recordName: string) {
+  function getShard(serverId: string, shardIndex: number | string): [string, Item][] {
+    return (getServerRecord(serverId, `${recordName}/${shardIndex}`) ?? []) as [string, Item][];
+  }
+
   const store = createServerStore<ReadonlyMap<string, Item>>(new Map(), {
     loadValue(serverId) {
-      const shards = range(SHARD_COUNT).map(
-        (shardIndex) => getServerRecord(serverId, `${recordName}/${shardIndex}`) ?? [],
-      );
-      return new Map((shards as [string, Item][][]).flat());
+      return new Map(range(SHARD_COUNT).flatMap((shardIndex) => getShard(serverId, shardIndex)));
     },
     saveValue(serverId, items, previousItems) {
-      for (const [shardIndex, entries] of collectChangedShards(items, previousItems)) {
-        const shard = entries.length > 0 ? entries : undefined;
-        setServerRecord(serverId, `${recordName}/${shardIndex}`, shard);
+      const keysByShard = groupBy(listChangedKeys(items, previousItems), getShardIndex);
+      for (const [shardIndex, changedKeys] of Object.entries(keysByShard)) {
+        const shard = new Map(getShard(serverId, shardIndex));
+        for (const key of changedKeys) {
+          const item = items.get(key);
+          if (item === undefined) shard.delete(key);
+          else shard.set(key, item);
+        }
+        const entries = shard.size > 0 ? [...shard] : undefined;
+        setServerRecord(serverId, `${recordName}/${shardIndex}`, entries);
       }
     },
   });

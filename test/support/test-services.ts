@@ -44,7 +44,9 @@ async function createNodeRecordCipher(key) {
       const decipher = createDecipheriv('aes-256-gcm', key, bytes.subarray(0, 12))
         .setAAD(Buffer.from(associatedData))
         .setAuthTag(bytes.subarray(-16));
-      return Buffer.concat([decipher.update(bytes.subarray(12, -16)), decipher.final()]).toString();
+      const parts = [decipher.update(bytes.subarray(12, -16)), decipher.final()];
+      // One character per byte, as `atob` returns on a phone.
+      return Buffer.concat(parts).toString('latin1');
     },
   };
 }

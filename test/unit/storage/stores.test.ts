@@ -39,6 +39,27 @@ describe('with a paired server', () => {
     expect(getJobs(server.id).get('job-19999')).toEqual(jobs.get('job-19999'));
   });
 
+  test('a replaced, an added and a removed job are restored after a restart', async () => {
+    setJobs(server.id, buildJobs(100));
+    await reloadStores(services);
+    const jobs = new Map(getJobs(server.id));
+    jobs.set('job-1', buildJob({ name: 'job-1', command: 'replaced' }));
+    jobs.set('added', buildJob({ name: 'added' }));
+    jobs.delete('job-2');
+    setJobs(server.id, jobs);
+    await reloadStores(services);
+
+    expect(getJobs(server.id)).toEqual(jobs);
+  });
+
+  test('text outside ASCII is restored after a restart', async () => {
+    const command = 'échø 夜 \\ü 🦉 \u0080 \ud83e';
+    setJobs(server.id, new Map([['owl', buildJob({ command })]]));
+    await reloadStores(services);
+
+    expect(getJobs(server.id).get('owl').command).toBe(command);
+  });
+
   test('no entry approaches the 2 MB limit of Android', async () => {
     setJobs(server.id, new Map([['large', buildJob({ command: 'x'.repeat(3_000_000) })]]));
     await flushRecords();
