@@ -1,7 +1,9 @@
+import { once } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Job, SlaBreach, SlaCheck } from '@/types/job';
 import { getJobStatus } from '@/utils/job-status';
+import { isSameNextRun } from '@/utils/jobs/next-run';
 
 import type { DaemonClient } from './client';
 import { mapDuration, mapRunState, runSchema } from './runs';
@@ -60,6 +62,7 @@ const jobSchema = z.object({
 
 type WireJob = z.infer<typeof jobSchema>;
 
+const getCompiledJobSchema = once(() => z.compile(jobSchema));
 const jobListSchema = z.array(z.unknown());
 const salvageSchema = z
   .object({ name: orNull(z.string()), last_run: orNull(runSchema) })
@@ -82,8 +85,13 @@ function mapSla(sla: WireJob['sla']): Pick<Job, 'slaThresholds' | 'slaBreaches' 
   return { slaThresholds, slaBreaches, isUnreadable: hasUnrecognizedState };
 }
 
+function getNextRunTime(secondsUntilNextRun: unknown, daemonTime: number): number | null {
+  if (typeof secondsUntilNextRun !== 'number') return null;
+  return Math.round(daemonTime + secondsUntilNextRun * 1000);
+}
+
 function mapJob(wireJob: WireJob, daemonTime: number): Omit<Job, 'status'> {
-  const { retry, scheduled_in: secondsUntilNextRun } = wireJob;
+  const { retry } = wireJob;
   return {
     name: wireJob.name,
     command: wireJob.command ?? '',
@@ -99,8 +107,7 @@ function mapJob(wireJob: WireJob, daemonTime: number): Omit<Job, 'status'> {
     capturesStderr: wireJob.captureStderr ?? true,
     runsOnEveryNode: (wireJob.clusterPolicy ?? 'EveryNode') === 'EveryNode',
     ownerPeerName: wireJob.clusterOwner,
-    nextRunAt:
-      secondsUntilNextRun === null ? null : Math.round(daemonTime + secondsUntilNextRun * 1000),
+    nextRunAt: getNextRunTime(wireJob.scheduled_in, daemonTime),
     lastRun: wireJob.last_run,
     recentRuns: wireJob.history.map(({ outcome, duration }) => ({
       state: mapRunState(outcome, null),
@@ -117,7 +124,7 @@ function mapJob(wireJob: WireJob, daemonTime: number): Omit<Job, 'status'> {
 }
 
 function parseJob(record: unknown, index: number, daemonTime: number): Omit<Job, 'status'> {
-  const result = jobSchema.safeParse(record);
+  const result = getCompiledJobSchema().safeParse(record);
   if (result.success) return mapJob(result.data, daemonTime);
 
   const { name, last_run: lastRun } = salvageSchema.parse(record);
@@ -131,14 +138,37 @@ function parseJob(record: unknown, index: number, daemonTime: number): Omit<Job,
   return { ...mapJob(emptyJob, daemonTime), lastRun, isUnreadable: true };
 }
 
-function parseJobList(body: unknown, daemonTime: number): Job[] {
-  return jobListSchema.parse(body).map((record, index) => {
-    const job = parseJob(record, index, daemonTime);
-    return { ...job, status: getJobStatus(job) };
+/** A client's latest jobs, keyed by the JSON of their records without the countdown. */
+const latestJobsByClient = new WeakMap<DaemonClient, Map<string, Job>>();
+
+/** Validation is the costly part of a poll, so it covers only the records that have changed. */
+function parseJobList(client: DaemonClient, body: unknown, daemonTime: number): Job[] {
+  const previousJobsByJson = latestJobsByClient.get(client);
+  const jobsByJson = new Map<string, Job>();
+
+  const jobs = jobListSchema.parse(body).map((record, index) => {
+    const fields: Record<string, unknown> = Object(record);
+    const json = JSON.stringify({ ...fields, scheduled_in: undefined });
+    const nextRunAt = getNextRunTime(fields.scheduled_in, daemonTime);
+    let job = previousJobsByJson?.get(json);
+    if (!job || job.isUnreadable || !isSameNextRun(job.nextRunAt, nextRunAt)) {
+      const parsedJob = parseJob(record, index, daemonTime);
+      job = { ...parsedJob, status: getJobStatus(parsedJob) };
+    }
+    jobsByJson.set(json, job);
+    return job;
   });
+
+  latestJobsByClient.set(client, jobsByJson);
+  return jobs;
 }
 
-/** Returns the paired node's own view of its jobs. The array keeps its identity after a 304. */
+/**
+ * Returns the paired node's own view of its jobs. An unchanged job keeps its identity, and so does
+ * the array after a 304.
+ */
 export function fetchJobs(client: DaemonClient): Promise<Job[]> {
-  return client.getCachedJson('/jobs', parseJobList);
+  return client.getCachedJson('/jobs', (body, daemonTime) =>
+    parseJobList(client, body, daemonTime),
+  );
 }

@@ -1,19 +1,21 @@
-import { isEqual } from 'es-toolkit';
-
 import { getJobs, setJobs } from '@/store/jobs-store';
 import { getRunCursors } from '@/store/run-cursors-store';
 import type { Job } from '@/types/job';
 import { getJobStatus } from '@/utils/job-status';
+import { isSameNextRun } from '@/utils/jobs/next-run';
 
-/** The next run is derived from a countdown and a `Date` header in whole seconds. */
-const NEXT_RUN_JITTER_MS = 2000;
+/** For a stored job, a polled job that is known to have the same data. */
+const equalPolledJobs = new WeakMap<Job, Job>();
 
-function isUnchanged(job: Job, storedJob: Job): boolean {
-  const nextRunShiftMs = Math.abs((job.nextRunAt ?? 0) - (storedJob.nextRunAt ?? 0));
-  return (
-    nextRunShiftMs <= NEXT_RUN_JITTER_MS &&
-    isEqual({ ...job, nextRunAt: storedJob.nextRunAt }, storedJob)
-  );
+/** Compares JSON, because without a JIT that is many times faster than a deep comparison. */
+function hasSameData(storedJob: Job, polledJob: Job): boolean {
+  if (storedJob === polledJob || equalPolledJobs.get(storedJob) === polledJob) return true;
+  const { nextRunAt, status } = storedJob;
+  const isSame =
+    isSameNextRun(nextRunAt, polledJob.nextRunAt) &&
+    JSON.stringify({ ...polledJob, nextRunAt, status }) === JSON.stringify(storedJob);
+  if (isSame) equalPolledJobs.set(storedJob, polledJob);
+  return isSame;
 }
 
 /** Stores jobs with their final status. Unchanged jobs keep their identity and are not rewritten. */
@@ -29,10 +31,16 @@ export function storeJobs(serverId: string, jobs: Job[]): void {
     const ownVerdict = polledJob.lastRun?.peerName
       ? undefined
       : cursors.get(polledJob.name)?.verdict;
-    const job = { ...polledJob, status: getJobStatus(polledJob, ownVerdict ?? storedVerdict) };
-    const nextJob = storedJob && isUnchanged(job, storedJob) ? storedJob : job;
-    nextJobs.set(job.name, nextJob);
-    hasChanges ||= nextJob !== storedJob;
+    const status = getJobStatus(polledJob, ownVerdict ?? storedVerdict);
+    if (storedJob?.status === status && hasSameData(storedJob, polledJob)) {
+      nextJobs.set(storedJob.name, storedJob);
+      continue;
+    }
+    nextJobs.set(
+      polledJob.name,
+      polledJob.status === status ? polledJob : { ...polledJob, status },
+    );
+    hasChanges = true;
   }
 
   if (hasChanges || nextJobs.size !== storedJobs.size) setJobs(serverId, nextJobs);

@@ -77,3 +77,33 @@ test('a malformed job does not hide the others', async () => {
 
   expect(jobs.map((job) => job.status)).toEqual(['unknown', 'idle']);
 });
+
+describe('the next job list', () => {
+  async function fetchJobTwice(changes) {
+    const record = { ...readRecording('job-backup-db').response.body, scheduled_in: 600 };
+    const response = { status: 200, body: [record] };
+    const client = createRecordedClient({ request: { path: '/jobs' }, response });
+    const [firstJob] = await fetchJobs(client);
+    response.body = [{ ...record, ...changes }];
+    const [secondJob] = await fetchJobs(client);
+    return { firstJob, secondJob };
+  }
+
+  test('keeps the identity of a job whose countdown only jitters', async () => {
+    const { firstJob, secondJob } = await fetchJobTwice({ scheduled_in: 599 });
+
+    expect(secondJob).toBe(firstJob);
+  });
+
+  test('reports a next run that moved', async () => {
+    const { secondJob } = await fetchJobTwice({ scheduled_in: 3600 });
+
+    expect(secondJob.nextRunAt).toBe(RECORDED_AT + 3_600_000);
+  });
+
+  test('reports a changed field', async () => {
+    const { secondJob } = await fetchJobTwice({ running: true });
+
+    expect(secondJob.status).toBe('running');
+  });
+});
