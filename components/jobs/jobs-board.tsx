@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { ConnectionBanner } from '@/components/connection/connection-banner';
@@ -45,19 +45,17 @@ export function JobsBoard({ server }: { server: Server }) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
 
-  // The typed character paints first, and the list follows.
-  const deferredQuery = useDeferredValue(query);
   const jobs = useJobs(server.id);
   const userTags = useUserTags(server.id);
-  // Explicit, because the compiler would merge this with the filter and sort on every keystroke.
+  // Explicit, because the compiler would repeat the sort and the filter on every render.
   const entries = useMemo(() => buildBoardEntries(jobs, userTags), [jobs, userTags]);
-  const matches = filterEntries(entries, deferredQuery, filters);
+  const matches = useMemo(() => filterEntries(entries, query, filters), [entries, query, filters]);
   const filterLabels = listFilterLabels(filters);
   const isNarrowed = filterLabels.length > 0 || matches.length < entries.length;
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
-  }, [deferredQuery, filters]);
+  }, [query, filters]);
 
   function showAllJobs(): void {
     setQuery('');

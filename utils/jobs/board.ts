@@ -75,13 +75,17 @@ export function filterEntries(
   query: string,
   { statuses, tags }: JobFilters,
 ): BoardEntry[] {
-  const words = query.toLowerCase().match(/\S+/g) ?? [];
-  return entries.filter(
-    (entry) =>
-      words.every((word) => entry.searchText.includes(word)) &&
-      (statuses.length === 0 || statuses.some((status) => hasStatus(entry.job, status))) &&
-      (tags.length === 0 || tags.some((tag) => entry.tags.includes(tag))),
-  );
+  let matches = entries;
+  for (const word of query.toLowerCase().match(/\S+/g) ?? []) {
+    matches = matches.filter(({ searchText }) => searchText.includes(word));
+  }
+  if (statuses.length > 0) {
+    matches = matches.filter(({ job }) => statuses.some((status) => hasStatus(job, status)));
+  }
+  if (tags.length > 0) {
+    matches = matches.filter((entry) => tags.some((tag) => entry.tags.includes(tag)));
+  }
+  return matches;
 }
 
 export interface FilterOption<Value> {
