@@ -1,5 +1,6 @@
 import { attempt, noop } from 'es-toolkit';
 import type { RawData, WebSocket } from 'ws';
+import { z } from 'zod';
 
 import { deviceMessageSchema, type RelayMessage } from '../../../protocol/socket-messages';
 
@@ -16,6 +17,8 @@ const MAX_BUFFERED_BYTES = 1024 * 1024;
 
 /** Frames that a client may send per liveness check, besides acknowledgements of sent alerts. */
 const MAX_EXTRA_FRAME_COUNT = 200;
+
+const compiledMessageSchema = z.compile(deviceMessageSchema);
 
 interface AckHandler {
   /** Returns false if no id named an alert that was awaiting its acknowledgement. */
@@ -58,7 +61,7 @@ export class DeviceSocket {
 
   private handleMessage(data: RawData): void {
     this.hasReceivedFrame = true;
-    const [, message] = attempt(() => deviceMessageSchema.parse(JSON.parse(data.toString())));
+    const [, message] = attempt(() => compiledMessageSchema.parse(JSON.parse(data.toString())));
     if (message === null) return this.close(CLOSE_CODES.policyViolation, 'invalid-message');
     if (message.type === 'ack' && this.ackHandler.acknowledgeAlerts(message.ids)) return;
     if (message.type === 'ping') this.sendMessage({ type: 'pong' });

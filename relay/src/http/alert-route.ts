@@ -1,4 +1,5 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 
 import { HttpError } from './errors';
 import { createRateLimitCheck } from './rate-limit';
@@ -6,6 +7,8 @@ import type { RouteContext } from './route-context';
 import { MAX_ENVELOPE_BYTES, RELAY_PATHS } from '../../../protocol/constants';
 import { type Envelope, envelopeSchema } from '../../../protocol/envelope';
 import { MINUTE_MS } from '../time';
+
+const compiledEnvelopeSchema = z.compile(envelopeSchema);
 
 /**
  * The limit is per handle, not per address: one daemon posts for many devices and never retries.
@@ -25,7 +28,7 @@ export function registerAlertRoute(server: FastifyInstance, context: RouteContex
   });
 
   async function handlePost(request: FastifyRequest, reply: FastifyReply) {
-    const envelope = envelopeSchema.parse(request.body);
+    const envelope = compiledEnvelopeSchema.parse(request.body);
     await checkRateLimit(request);
 
     const outcome = await intake.submitAlert(envelope);
