@@ -1,6 +1,8 @@
 interface BrowserSettings {
   proxyUrl: string;
   relayUrl: string | null;
+  /** Keeps the records in this IndexedDB database instead of AsyncStorage. */
+  recordsDatabaseName?: string;
 }
 
 declare global {

@@ -11,11 +11,12 @@ import { createElement } from 'react';
 
 import { browserSettings } from './browser-settings';
 import { browserSecureStore } from './stand-ins/browser-secure-store';
+import { createIndexedDbKeyValueStore } from './stand-ins/indexed-db-key-value-store';
 import { createMemoryStandIns, MEMORY_RELAY_URL } from './stand-ins/memory-stand-ins';
 import { NotificationTray } from './stand-ins/notification-tray';
 import { createProxyTransport } from './stand-ins/proxy-transport';
 
-const { proxyUrl, relayUrl } = browserSettings;
+const { proxyUrl, relayUrl, recordsDatabaseName } = browserSettings;
 const standIns = createMemoryStandIns();
 
 // Browser tests and the developer console control the stand-ins through this global.
@@ -24,7 +25,9 @@ Object.assign(globalThis, { nightjar: standIns });
 startApp(
   {
     ...standIns,
-    keyValueStore: AsyncStorage,
+    keyValueStore: recordsDatabaseName
+      ? createIndexedDbKeyValueStore(recordsDatabaseName)
+      : AsyncStorage,
     secureStore: browserSecureStore,
     random: expoRandom,
     createRecordCipher: createExpoRecordCipher,
