@@ -4,6 +4,7 @@ import { PlanComparison } from '@/components/pro/plan-comparison';
 import { ProHeader } from '@/components/pro/pro-header';
 import { PurchaseActions } from '@/components/pro/purchase-actions';
 import { Banner } from '@/components/ui/banner';
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { navigateBack, Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 
@@ -22,8 +23,10 @@ export default function PaywallRoute() {
           <ProHeader />
         )}
         <PlanComparison />
-        <PurchaseActions onUnlock={() => navigateBack('/')} />
       </ScrollBody>
+      <BottomBar>
+        <PurchaseActions onUnlock={() => navigateBack('/')} />
+      </BottomBar>
     </Screen>
   );
 }

@@ -70,7 +70,7 @@ function AlertDetails({ server, alert }: { server: Server; alert: Alert }) {
         )}
         <RelatedRows alert={alert} />
       </ScrollBody>
-      {job && <JobActions server={server} job={job} hasQuickPause />}
+      {job && <JobActions server={server} job={job} isCompact />}
     </>
   );
 }

@@ -30,11 +30,11 @@ interface PendingAction extends ActionConfirmation {
 interface JobActionsProps {
   server: Server;
   job: Job;
-  /** Makes Pause last an hour in one tap, instead of asking for a duration. */
-  hasQuickPause?: boolean;
+  /** At most two buttons: Pause lasts an hour without a sheet, and Cancel run replaces Run now. */
+  isCompact?: boolean;
 }
 
-export function JobActions({ server, job, hasQuickPause = false }: JobActionsProps) {
+export function JobActions({ server, job, isCompact = false }: JobActionsProps) {
   const { start, cancel, pause, resume } = useJobActions(server, job);
   const denial = useActionDenial(server, 'control') ?? getNameDenial(job);
   const nodeName = useClustersStore((clusters) => clusters[server.id]?.selfName) ?? server.name;
@@ -49,7 +49,7 @@ export function JobActions({ server, job, hasQuickPause = false }: JobActionsPro
   }
 
   function startPause(): void {
-    if (hasQuickPause) pause.run(QUICK_PAUSE);
+    if (isCompact) pause.run(QUICK_PAUSE);
     else setIsPauseSheetOpen(true);
   }
 
@@ -61,15 +61,17 @@ export function JobActions({ server, job, hasQuickPause = false }: JobActionsPro
   return (
     <BottomBar>
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          label="Run now"
-          icon={job.isRunning ? undefined : 'play'}
-          variant={job.isRunning ? 'secondary' : 'primary'}
-          className="grow"
-          isDisabled={startDenial !== null}
-          isLoading={start.isPending}
-          onPress={() => requestAction('start', start.run)}
-        />
+        {!(isCompact && job.isRunning) && (
+          <Button
+            label="Run now"
+            icon={job.isRunning ? undefined : 'play'}
+            variant={job.isRunning ? 'secondary' : 'primary'}
+            className="grow"
+            isDisabled={startDenial !== null}
+            isLoading={start.isPending}
+            onPress={() => requestAction('start', start.run)}
+          />
+        )}
         {job.pause ? (
           <Button
             {...buttonProps}
@@ -80,7 +82,7 @@ export function JobActions({ server, job, hasQuickPause = false }: JobActionsPro
         ) : (
           <Button
             {...buttonProps}
-            label={hasQuickPause ? 'Pause 1 h' : 'Pause'}
+            label={isCompact ? 'Pause 1 h' : 'Pause'}
             isLoading={pause.isPending}
             onPress={() => requestAction('pause', startPause)}
           />

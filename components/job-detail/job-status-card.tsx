@@ -1,6 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 import { View } from 'react-native';
 
+import { useIsDataCached } from '@/components/ui/cached-data';
 import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { ToggleableTime } from '@/components/ui/relative-time';
@@ -22,7 +23,7 @@ import {
   describeRunResult,
 } from '@/utils/jobs/job-texts';
 
-function StatusFact({
+function StatusLine({
   icon,
   text,
   color = 'muted',
@@ -67,7 +68,7 @@ export function JobStatusCard({ serverId, job, run }: JobStatusCardProps) {
     job.status,
     ...JOB_STATUS_ORDER.filter((status) => hasStatus(job, status)),
   ]);
-  const headline = describeJobHeadline(job, run);
+  const headline = describeJobHeadline(job, run, useIsDataCached());
   const breachTexts = job.slaBreaches.map(describeSlaBreach).filter((text) => text !== headline);
   const runText = run && describeLastRun(run, headline);
 
@@ -87,15 +88,15 @@ export function JobStatusCard({ serverId, job, run }: JobStatusCardProps) {
         {headline}
       </Text>
       {breachTexts.map((text) => (
-        <StatusFact key={text} icon="warning-outline" color="warning" text={text} />
+        <StatusLine key={text} icon="warning-outline" color="warning" text={text} />
       ))}
-      {runText ? <StatusFact icon="timer-outline" text={runText} /> : null}
-      <StatusFact
+      {runText ? <StatusLine icon="timer-outline" text={runText} /> : null}
+      <StatusLine
         icon={job.pause ? 'pause-circle-outline' : 'calendar-outline'}
         color={job.pause ? 'foreground' : 'muted'}
         text={compact([nextRunText, job.pause?.note]).join(' · ')}
       />
-      {job.retry && <StatusFact icon="repeat" text={describeRetry(job.retry)} />}
+      {job.retry && <StatusLine icon="repeat" text={describeRetry(job.retry)} />}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsDataCached } from '@/components/ui/cached-data';
 import { JOB_STATUS_APPEARANCES } from '@/components/ui/status-appearances';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
@@ -28,8 +29,9 @@ interface JobRowProps {
 }
 
 export const JobRow = memo(function JobRow({ serverId, entry: { job, tags } }: JobRowProps) {
-  const stateText = useClockValue((now) => describeJobState(job, now), serverId);
-  const timingText = useClockValue((now) => describeJobTiming(job, now), serverId);
+  const isCached = useIsDataCached();
+  const stateText = useClockValue((now) => describeJobState(job, now, isCached), serverId);
+  const timingText = useClockValue((now) => describeJobTiming(job, now, isCached), serverId);
   const appearance = JOB_STATUS_APPEARANCES[job.status];
   const isUnhealthy = appearance.tone === 'danger' || appearance.tone === 'warning';
 
@@ -50,17 +52,21 @@ export const JobRow = memo(function JobRow({ serverId, entry: { job, tags } }: J
       <Text variant="detail" color={isUnhealthy ? appearance.tone : 'muted'}>
         {stateText}
       </Text>
-      <View className="flex-row items-center gap-2">
-        <Text variant="footnote" color="muted" className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
+        <Text
+          variant="footnote"
+          color="muted"
+          className={tags.length > 0 ? 'w-full' : 'max-w-full grow'}
+        >
           {timingText}
         </Text>
+        {tags.length > 0 && (
+          <Text variant="footnote" color="link" numberOfLines={1} className="flex-1">
+            {tags.map((tag) => `#${tag}`).join('  ')}
+          </Text>
+        )}
         {job.recentRuns.length > 0 && <OutcomeStrip runs={job.recentRuns} />}
       </View>
-      {tags.length > 0 && (
-        <Text variant="footnote" color="link" numberOfLines={1}>
-          {tags.map((tag) => `#${tag}`).join('  ')}
-        </Text>
-      )}
     </Pressable>
   );
 });

@@ -1,5 +1,6 @@
 import Svg, { Path } from 'react-native-svg';
 
+import { getDisplayTone, useIsDataCached } from '@/components/ui/cached-data';
 import { RUN_STATE_APPEARANCES } from '@/components/ui/status-appearances';
 import { COLORS, type StatusTone } from '@/constants/theme';
 import type { RunSummary } from '@/types/run';
@@ -21,6 +22,7 @@ const BAR_HEIGHTS: Record<StatusTone, number> = {
 
 /** Draws the latest outcomes, newest on the right, with one path for each color. */
 export function OutcomeStrip({ runs }: { runs: RunSummary[] }) {
+  const isCached = useIsDataCached();
   const paths = new Map<StatusTone, string>();
   const latestRuns = runs.slice(-STRIP_RUN_COUNT);
   for (const [index, run] of latestRuns.entries()) {
@@ -38,7 +40,7 @@ export function OutcomeStrip({ runs }: { runs: RunSummary[] }) {
       height={STRIP_HEIGHT}
     >
       {Array.from(paths, ([tone, path]) => (
-        <Path key={tone} d={path} fill={COLORS[tone]} />
+        <Path key={tone} d={path} fill={COLORS[getDisplayTone(tone, isCached)]} />
       ))}
     </Svg>
   );

@@ -67,7 +67,11 @@ function KeptExcerpt({ server, jobName, run }: FailureLogExcerptProps) {
       </View>
       <View className="px-1 pb-3">
         {excerptLines.map((line, index) => (
-          <LogLineRow key={index} line={line} numberOfLines={3} />
+          <LogLineRow
+            key={index}
+            line={line}
+            numberOfLines={index === excerptLines.length - 1 ? 8 : 3}
+          />
         ))}
         {excerptLines.length === 0 && (
           <MissingExcerpt server={server} jobName={jobName} run={run} />

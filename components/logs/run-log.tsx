@@ -25,12 +25,12 @@ import { RunDetails } from './run-details';
 import { RunHeadline } from './run-headline';
 import { RunOutput } from './run-output';
 
-const TABS = [
+const RUN_TABS = [
   { value: 'log', label: 'Log' },
   { value: 'changes', label: 'Changes' },
   { value: 'details', label: 'Details' },
 ] as const;
-const TABS_WITHOUT_CHANGES = TABS.filter(({ value }) => value !== 'changes');
+const TABS_WITHOUT_CHANGES = RUN_TABS.filter(({ value }) => value !== 'changes');
 
 interface RunLogProps {
   server: Server;
@@ -41,7 +41,7 @@ interface RunLogProps {
 
 export function RunLog({ server, jobName, finishedRun }: RunLogProps) {
   const services = useServices();
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('log');
+  const [tab, setTab] = useState<(typeof RUN_TABS)[number]['value']>('log');
   // On a small phone, the keyboard and the headline together would leave no room for the log.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const shareRun = useShareRun(server.name, jobName);
@@ -79,7 +79,7 @@ export function RunLog({ server, jobName, finishedRun }: RunLogProps) {
           <RunHeadline serverId={server.id} run={run} />
           <SegmentedControl
             label="Run sections"
-            options={successLog ? TABS : TABS_WITHOUT_CHANGES}
+            options={successLog ? RUN_TABS : TABS_WITHOUT_CHANGES}
             value={tab}
             onChange={setTab}
           />

@@ -50,7 +50,7 @@ function NodeMetrics({ serverId, node, isInContact, onPress }: NodeCardProps) {
     <>
       {isStale && (
         <Text variant="detail" color="warning">
-          Stale: these are its last known figures
+          Out of date: these are its last known figures
         </Text>
       )}
       <LoadMeters load={node.load} isStale={isStale} />

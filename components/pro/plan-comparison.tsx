@@ -26,7 +26,7 @@ const PLANS = [
 export function PlanComparison() {
   const hasPro = useEntitlementStore((state) => state.pro);
   return (
-    <View className="grow gap-3">
+    <View className="gap-3">
       {PLANS.map(({ name, isPro, features }) => (
         <Card key={name} className={`gap-3 border ${isPro ? 'border-accent' : 'border-card'}`}>
           <View className="flex-row flex-wrap items-center justify-between gap-2">

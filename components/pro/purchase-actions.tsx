@@ -54,7 +54,8 @@ export function PurchaseActions({ onUnlock }: { onUnlock: () => void }) {
       )}
       <Button
         label="Restore purchase"
-        variant="secondary"
+        variant="link"
+        className="-my-2"
         isLoading={restore.isPending}
         isDisabled={purchase.isPending}
         onPress={() => restore.run(entitlements)}

@@ -55,7 +55,7 @@ export function ListRow({
         )}
       </View>
       {value !== undefined && (
-        <Text color="muted" className="max-w-[50%] text-right">
+        <Text color="muted" className="max-w-[60%] text-right">
           {value}
         </Text>
       )}

@@ -100,7 +100,7 @@ test('nodes: stopping a node, then losing the quorum, shows on Nodes and on Flee
   await expect(getNodeCard(page, 'node-a')).toContainText(/Leader.*Online.*CPU\d+%.*2 jobs/);
 
   await otherFollower.stop();
-  await expect(getNodeCard(page, 'node-c')).toContainText(/Lost.*Stale/);
+  await expect(getNodeCard(page, 'node-c')).toContainText(/Lost.*Out of date/);
   await expect(getClusterSummary(page)).toContainText('2 of 3 nodes in contact');
   await openTab(page, 'Fleet');
   await expect(getServerCard(page)).toContainText(/Degraded.*1 node lost/);

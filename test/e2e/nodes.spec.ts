@@ -49,7 +49,7 @@ test('nodes: a lost node is stale, and a node that never answered says so', asyn
   daemon.setPeerState('node-c', 'never_seen');
 
   await expect(page.getByTestId('node-card')).toHaveText([
-    /node-b.*Lost.*Stale/,
+    /node-b.*Lost.*Out of date/,
     /Never seen/,
     /node-a.*Online/,
   ]);
@@ -70,7 +70,7 @@ test('nodes: no node looks online while the server is out of contact', async ({ 
 
   await daemon.stop();
 
-  await expect(page.getByTestId('node-card')).toHaveText(Array(3).fill(/No contact.*Stale/));
+  await expect(page.getByTestId('node-card')).toHaveText(Array(3).fill(/No contact.*Out of date/));
   await expect(getClusterSummary(page)).toContainText('Quorum unknown');
 });
 

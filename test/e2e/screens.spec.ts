@@ -6,7 +6,9 @@ import {
   listSmallTargets,
 } from '../support/accessibility';
 import { test as daemonTest, expect } from '../support/fake-daemon-test';
-import { getButton, getVisibleText, openDemo } from '../support/navigation';
+import { getAttentionRows } from '../support/inbox';
+import { getJobRow } from '../support/job-navigation';
+import { getButton, getVisibleText, openDemo, openServer } from '../support/navigation';
 import { getField, pairServer, submitManualEntry } from '../support/pairing';
 import { filterScreens, visitScreens, waitForScreen } from '../support/screen-tree';
 import { DEMO_SCREEN_TREES, SCREEN_TREES } from '../support/screens';
@@ -48,6 +50,23 @@ test('the screens before pairing are accessible at 320 px', async ({ page }) => 
   await submitManualEntry(page, 'http://127.0.0.1:1', 'token');
   await getField(page, 'Name').waitFor();
   await expectAccessibleLayout(page, '/pair/confirm');
+});
+
+test('a long job name without spaces stays inside the screen', async ({ page, startDaemon }) => {
+  const jobName = 'nightly_customer_invoice_reconciliation_and_export_eu_west_1';
+  const daemon = await startDaemon({ jobs: [{ name: jobName }] });
+  daemon.failRun(jobName);
+  await pairServer(page, daemon, PAIRING_OPTIONS);
+  await getAttentionRows(page).waitFor();
+  expect(await listHorizontalOverflows(page), 'fleet').toEqual([]);
+
+  await openServer(page);
+  await getJobRow(page, jobName).waitFor();
+  expect(await listHorizontalOverflows(page), 'jobs').toEqual([]);
+
+  await getJobRow(page, jobName).click();
+  await getButton(page, 'Copy command').waitFor();
+  expect(await listHorizontalOverflows(page), 'job').toEqual([]);
 });
 
 test('Back opens the parent screen after a cold deep link', async ({ page, daemon }) => {

@@ -36,8 +36,12 @@ export function describeRunResult(run: Run): string {
   ]).join(' · ');
 }
 
+function describeRunning(isCached: boolean): string {
+  return isCached ? 'Running at the last update' : 'Running now';
+}
+
 /** Returns the fact that matters more than the outcome of `run`, if there is one. */
-function describeCondition(job: Job, run: Run | null): string | null {
+function describeCondition(job: Job, run: Run | null, isCached: boolean): string | null {
   if (job.status === 'failed')
     return isFailedState(run?.state) ? null : 'Its last completed run failed';
   const breach = job.slaBreaches.find(({ check }) => check === job.status);
@@ -47,20 +51,22 @@ function describeCondition(job: Job, run: Run | null): string | null {
       ? `Its state on ${job.ownerPeerName} cannot be read`
       : 'Its state cannot be read';
   }
-  return job.isRunning ? 'Running now' : null;
+  return job.isRunning ? describeRunning(isCached) : null;
 }
 
 /** `run` is the failure behind a failed status, or the job's last run. */
-export function describeJobHeadline(job: Job, run: Run | null): string {
-  return describeCondition(job, run) ?? (run ? describeOutcomeWithNode(run) : 'No runs yet');
+export function describeJobHeadline(job: Job, run: Run | null, isCached = false): string {
+  return (
+    describeCondition(job, run, isCached) ?? (run ? describeOutcomeWithNode(run) : 'No runs yet')
+  );
 }
 
 /** The headline, with the last run's time if the headline is about that run. */
-export function describeJobState(job: Job, now: number): string {
+export function describeJobState(job: Job, now: number, isCached = false): string {
   const { lastRun } = job;
-  const endedAt = describeCondition(job, lastRun) === null && lastRun?.endedAt;
+  const endedAt = describeCondition(job, lastRun, isCached) === null && lastRun?.endedAt;
   return compact([
-    describeJobHeadline(job, lastRun),
+    describeJobHeadline(job, lastRun, isCached),
     endedAt && formatRelativeTime(endedAt, now),
   ]).join(' · ');
 }
@@ -90,12 +96,12 @@ export function describeNextRun(job: Job, now: number): string {
 }
 
 /** The next run and the last duration. */
-export function describeJobTiming(job: Job, now: number): string {
+export function describeJobTiming(job: Job, now: number, isCached = false): string {
   const durationMs =
     job.lastRun?.durationMs ??
     job.recentRuns.findLast((run) => run.durationMs !== null)?.durationMs;
   const isRunningAgain = job.isRunning && job.status !== 'running' && job.status !== 'long';
-  const nextRun = isRunningAgain ? 'Running now' : describeNextRun(job, now);
+  const nextRun = isRunningAgain ? describeRunning(isCached) : describeNextRun(job, now);
   return typeof durationMs === 'number'
     ? `${nextRun} · Last took ${formatDuration(durationMs)}`
     : nextRun;
