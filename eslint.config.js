@@ -6,7 +6,7 @@ const prettierConfig = require('eslint-config-prettier');
 const LAYERS = [
   ['test', 'bench'],
   ['dev'],
-  ['index.ts', 'start-app.tsx', 'route-context.ts'],
+  ['index.ts', 'start-app.tsx', 'app-root.tsx', 'route-context.ts'],
   ['app'],
   ['components', 'widgets'],
   ['hooks', 'contexts'],
