@@ -17,12 +17,6 @@ import { createTestServices } from '../support/test-services';
 
 // A hook runs on every render, even if the React Compiler reuses the row's elements.
 jest.mock('@/hooks/use-now', () => ({ useClockValue: jest.fn((selectValue) => selectValue(0)) }));
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
-}));
 
 const CLOCK_HOOKS_PER_ROW = 2;
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };

@@ -42,8 +42,6 @@ jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({})
 jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
   setNotificationChannelAsync: jest.fn(),
 }));
-// The CommonJS build that Jest resolves is not workletized, unlike the source that Metro bundles.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
 // Fake timers let Jest exit although the app's polls and caches keep timers pending.
 jest.useFakeTimers();
 
