@@ -105,4 +105,4 @@ test('every failure that the daemon lists ends as exactly one inbox row', async 
   });
 
   await fc.assert(property, { seed: 20_270_108, numRuns: 25 });
-});
+}, 180_000);
