@@ -1,23 +1,8 @@
 import { readPlainStorage, readSecureStorage } from '../support/browser-storage';
 import { expect, test } from '../support/fake-daemon-test';
+import { swipeLeft } from '../support/gestures';
 import { getButton, getServerCard, getVisibleText, openTab } from '../support/navigation';
 import { getField, openServerSettings, pairServer } from '../support/pairing';
-
-/** Drags a finger from the element's center to the left edge of the screen. */
-async function swipeLeft(page, locator) {
-  await locator.hover();
-  const { x, y, width, height } = await locator.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const sendTouch = (type, ...positions) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: positions.map((position) => ({ x: position, y: y + height / 2 })),
-    });
-  const startX = x + width / 2;
-  await sendTouch('touchStart', startX);
-  for (let step = 9; step >= 1; step--) await sendTouch('touchMove', (startX * step) / 10);
-  await sendTouch('touchEnd');
-}
 
 test.beforeEach(({ page, daemon }) => pairServer(page, daemon, { pollSeconds: 30 }));
 
@@ -35,7 +20,7 @@ test('acceptance 5: the interval’s input and slider clamp to 1 and 300', async
     await expect(input).toHaveValue(expected);
     await expect(slider).toHaveAttribute('aria-valuenow', expected);
   }
-  await swipeLeft(page, slider);
+  await swipeLeft(slider);
 
   await expect(input).toHaveValue('1');
   await openTab(page, 'Settings');

@@ -1,22 +1,8 @@
 import { expect, test } from '../support/fake-daemon-test';
+import { swipeLeft } from '../support/gestures';
 import { getAlertRows, getAttentionRows } from '../support/inbox';
 import { getButton, openTab } from '../support/navigation';
 import { pairServer } from '../support/pairing';
-
-const SWIPE_STEP_COUNT = 10;
-const SWIPE_STEP_PX = 16;
-
-async function swipeLeft(row) {
-  const { x, y, width, height } = await row.boundingBox();
-  const session = await row.page().context().newCDPSession(row.page());
-  for (let step = 0; step <= SWIPE_STEP_COUNT; step++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: x + width * 0.8 - step * SWIPE_STEP_PX, y: y + height / 2 }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
 
 async function tapSwipeAction(row, label) {
   await swipeLeft(row);
