@@ -22,7 +22,11 @@ test('leaving the demo from a nested screen returns to Welcome', async ({ page }
 });
 
 test('the demo writes nothing to storage', async ({ page }) => {
-  await page.goto('/', { waitUntil: 'networkidle' });
+  await page.goto('/');
+  // The first launch creates the device's keys.
+  await expect
+    .poll(async () => JSON.stringify(await readStorage(page)))
+    .toContain('device-identity');
   const initialStorage = await readStorage(page);
 
   await getButton(page, 'Explore demo').click();
