@@ -36,22 +36,22 @@ export function useLogView(liveLog: LogWindow, fetchOlderLines?: OlderLinesLoade
   const matchIndexes = searchPattern ? findMatchingIndexes(log, searchPattern) : [];
   const matchPosition = focus ? matchIndexes.indexOf(focus.index) : -1;
 
-  function pause(): void {
+  function pauseLog(): void {
     if (pausedView === null) setPausedView({ log, tail });
   }
 
-  function follow(): void {
+  function followLog(): void {
     setPausedView(null);
     setFocus(null);
     setQuery('');
   }
 
   function focusLine(index: number | undefined): void {
-    pause();
+    pauseLog();
     setFocus(index === undefined ? null : { index });
   }
 
-  function search(text: string): void {
+  function searchLog(text: string): void {
     const pattern = createSearchPattern(text);
     setQuery(text);
     if (pattern) focusLine(findMatchingIndexes(log, pattern)[0]);
@@ -86,9 +86,9 @@ export function useLogView(liveLog: LogWindow, fetchOlderLines?: OlderLinesLoade
     searchPattern,
     matchCount: matchIndexes.length,
     matchPosition,
-    pause,
-    follow,
-    search,
+    pauseLog,
+    followLog,
+    searchLog,
     stepToMatch,
     focusFirstError,
     loadOlderLines,

@@ -49,7 +49,7 @@ export function LogViewer({ log, status, hasFailed, fetchOlderLines }: LogViewer
   const startNote = fetchOlderLines ? null : describeMissingStart(view.log, status);
 
   function toggleSearch(): void {
-    view.search('');
+    view.searchLog('');
     setIsSearchOpen(!isSearchOpen);
   }
 
@@ -78,7 +78,7 @@ export function LogViewer({ log, status, hasFailed, fetchOlderLines }: LogViewer
           query={view.query}
           matchCount={view.matchCount}
           matchPosition={view.matchPosition}
-          onSearch={view.search}
+          onSearch={view.searchLog}
           onStep={view.stepToMatch}
         />
       )}
@@ -91,7 +91,7 @@ export function LogViewer({ log, status, hasFailed, fetchOlderLines }: LogViewer
           focus={view.focus}
           searchPattern={view.searchPattern}
           header={header}
-          onScrollAway={view.pause}
+          onScrollAway={view.pauseLog}
         />
         {view.newLineCount > 0 && (
           <Button
@@ -99,7 +99,7 @@ export function LogViewer({ log, status, hasFailed, fetchOlderLines }: LogViewer
             icon="arrow-down"
             variant="link"
             className="border-t border-line"
-            onPress={view.follow}
+            onPress={view.followLog}
           />
         )}
       </View>
@@ -123,13 +123,13 @@ export function LogViewer({ log, status, hasFailed, fetchOlderLines }: LogViewer
           onPress={() => copyText(formatLogText(view.log.lines))}
         />
         {isGrowing && view.isFollowing ? (
-          <IconOnlyButton icon="pause" label="Pause log" onPress={view.pause} />
+          <IconOnlyButton icon="pause" label="Pause log" onPress={view.pauseLog} />
         ) : (
           <IconOnlyButton
             icon={isGrowing ? 'play' : 'arrow-down'}
             label={isGrowing ? 'Follow log' : 'Go to the end'}
             isDisabled={view.isFollowing}
-            onPress={view.follow}
+            onPress={view.followLog}
           />
         )}
       </View>

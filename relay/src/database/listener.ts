@@ -20,7 +20,7 @@ export async function startListener(context: RelayContext, callbacks: ListenerCa
   let activeClient: Client | null = null;
   let isStopped = false;
 
-  async function connect(): Promise<void> {
+  async function openConnection(): Promise<void> {
     const client = new Client(createClientConfig(settings.databaseUrl));
     client.on('notification', ({ payload }) => callbacks.onDeviceChange(Number(payload)));
     client.on('error', (error) => handleFailure(client, error));
@@ -34,14 +34,14 @@ export async function startListener(context: RelayContext, callbacks: ListenerCa
     }
   }
 
-  function reconnect(): void {
+  function reopenConnection(): void {
     if (isStopped) return;
-    connect().then(
+    openConnection().then(
       () => {
         logger.info('Database listener reconnected');
         callbacks.onReconnect();
       },
-      () => setTimeout(reconnect, RECONNECT_DELAY_MS),
+      () => setTimeout(reopenConnection, RECONNECT_DELAY_MS),
     );
   }
 
@@ -50,10 +50,10 @@ export async function startListener(context: RelayContext, callbacks: ListenerCa
     logger.warn({ err: error }, 'Database listener disconnected');
     activeClient = null;
     client.end().catch(noop);
-    reconnect();
+    reopenConnection();
   }
 
-  await connect();
+  await openConnection();
 
   // A connection that only listens cannot notice that its peer is gone.
   const probeTimer = setInterval(() => {
