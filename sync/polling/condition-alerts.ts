@@ -1,9 +1,11 @@
 import { UNREACHABLE_FAILURE_COUNT } from '@/constants/limits';
+import { updateAlerts } from '@/store/alerts-store';
 import { getConnection } from '@/store/connections-store';
 import { getClusterServerIds, getPolledState } from '@/store/server-state';
 import type { Alert, AlertEvent } from '@/types/alert';
 import type { Cluster } from '@/types/cluster';
 import { createNoticeEvent, createRunFailedEvent, createSlaEvent } from '@/utils/alerts/events';
+import { inferRecovery } from '@/utils/alerts/inferred-recovery';
 import { getRecoveryTime, type PolledState } from '@/utils/alerts/recovery';
 import { getOwnNodeName, getPeers } from '@/utils/cluster/membership';
 import { isSilenceAlert } from '@/utils/incidents/collect-incidents';
@@ -52,6 +54,15 @@ function canResolveAlert(alert: Alert, otherServerIds: string[]): boolean {
     .every((id) => id !== alert.serverId && getRecoveryTime(alert, getPolledState(id)) !== null);
 }
 
+function resolveInferredRecoveries(serverId: string, { jobs, cluster }: PolledState): void {
+  if (!cluster?.isPartialView) return;
+  for (const [jobName, openFailures] of indexOpenFailures(serverId)) {
+    const job = jobs.get(jobName);
+    const recovery = job && inferRecovery(openFailures, job, cluster);
+    if (recovery) updateAlerts(recovery.alertIds, { resolvedAt: recovery.resolvedAt });
+  }
+}
+
 /** Raises the alerts that the stored jobs and cluster imply, and resolves recoveries. */
 export function updateConditionAlerts(context: PollContext): void {
   const { services, server } = context;
@@ -71,6 +82,7 @@ export function updateConditionAlerts(context: PollContext): void {
 
   // An ended breach is resolved first, so that a new breach of the same job gets its own alert.
   resolveRecoveredAlerts();
+  resolveInferredRecoveries(server.id, state);
   const events = [
     ...createJobEvents(server.id, state),
     ...(state.cluster ? createClusterEvents(state.cluster, state.now) : []),
