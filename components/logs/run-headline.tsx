@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { View } from 'react-native';
 
+import { useDisplayTone, useIsDataCached } from '@/components/ui/cached-data';
 import { Icon } from '@/components/ui/icon';
 import { RUN_STATE_APPEARANCES } from '@/components/ui/status-appearances';
 import { Text } from '@/components/ui/text';
@@ -21,16 +22,18 @@ function describeTiming(run: Run, now: number): string {
 
 export function RunHeadline({ serverId, run }: { serverId: string; run: Run }) {
   const timingText = useClockValue((now) => describeTiming(run, now), serverId);
-  const { icon, tone } = RUN_STATE_APPEARANCES[run.state];
+  const appearance = RUN_STATE_APPEARANCES[run.state];
+  const tone = useDisplayTone(appearance.tone);
+  const mayHaveEnded = useIsDataCached() && run.state === 'running';
   return (
     <View testID="run-headline" className="flex-row items-center gap-2.5">
-      <Icon name={icon} size={28} color={tone} />
+      <Icon name={appearance.icon} size={28} color={tone} />
       <View className="flex-1">
         <Text aria-live="polite" variant="label" color={tone}>
-          {describeOutcomeWithNode(run)}
+          {mayHaveEnded ? appearance.cachedLabel : describeOutcomeWithNode(run)}
         </Text>
         <Text variant="footnote" color="muted">
-          {timingText}
+          {mayHaveEnded ? 'It may have ended since the last update' : timingText}
         </Text>
       </View>
     </View>

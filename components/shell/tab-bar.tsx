@@ -41,6 +41,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             className="max-w-40 flex-1 items-center py-2 active:opacity-70"
           >
             <View
+              // Android loses the radius of a flattened view when it gains a background.
+              collapsable={false}
               className={`min-w-20 items-center gap-0.5 rounded-lg px-2 py-1.5 ${isSelected ? 'bg-foreground' : 'bg-transparent'}`}
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />

@@ -38,6 +38,8 @@ export function SegmentedControl<Value extends string | number>({
             className="min-h-11 min-w-11 grow p-1 active:opacity-70"
           >
             <View
+              // Android loses the radius of a flattened view when it gains a background.
+              collapsable={false}
               className={`grow items-center justify-center rounded-md px-1 ${isSelected ? 'bg-foreground' : 'bg-transparent'}`}
             >
               <Text
