@@ -3,7 +3,7 @@ import { createServerCollectionStore } from './persistence/create-server-collect
 const store = createServerCollectionStore<string[]>('job-tags');
 
 /** The user's tags, by job name. */
-export const useUserTags = store.useValue;
+export const { useValue: useUserTags, getValue: getUserTags } = store;
 
 export function setUserTags(serverId: string, jobName: string, tags: string[]): void {
   if (tags.length > 0) store.putItems(serverId, [[jobName, tags]]);
