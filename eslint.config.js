@@ -36,7 +36,8 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The SCC pre-pass is repeated for every file, which takes minutes.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/order': [
         'error',
         {

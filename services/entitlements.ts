@@ -8,7 +8,7 @@ export interface Entitlement {
   proof: PurchaseProof | null;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   { outcome: 'purchased'; entitlement: Entitlement } | { outcome: 'cancelled' | 'pending' };
 
 /** App Store and Google Play billing. Each method rejects if the store fails or is unreachable. */

@@ -9,7 +9,7 @@ import type { Transport, TransportRequest, TransportResponse } from './transport
 export const IDLE_TIMEOUT_MS = 10 * SECOND_MS;
 const TOTAL_TIMEOUT_MS = 60 * SECOND_MS;
 /** In UTF-16 code units after decompression. 5,000 jobs with full history need about a quarter. */
-export const MAX_BODY_LENGTH = 32 * 1024 * 1024;
+const MAX_BODY_LENGTH = 32 * 1024 * 1024;
 
 export interface JsonRequest {
   url: string;
