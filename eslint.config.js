@@ -36,7 +36,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
-      // The SCC pre-pass is repeated for every file, which takes minutes.
+      // On this module graph, the SCC pre-pass costs more time than it saves.
       'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/order': [
         'error',
@@ -66,6 +66,11 @@ module.exports = defineConfig([
     // A Playwright fixture must destructure its first parameter, even if it uses no other fixture.
     files: ['test/**'],
     rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
+    // Nothing imports a route or a test, so neither can be in a cycle.
+    files: ['app/**', '**/*.{test,spec}.{ts,tsx}'],
+    rules: { 'import/no-cycle': 'off' },
   },
   {
     files: ['**/*.js'],
