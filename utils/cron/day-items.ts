@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 
 import { FIELDS, FieldSyntaxError } from './fields';
 import { expandItem, parseValue } from './plain-items';
-import type { CalendarDay, DayPredicate } from './types';
+import type { CivilDate, DayPredicate } from './types';
 
 const SUNDAY = 0;
 const SATURDAY = 6;
@@ -10,7 +10,7 @@ const MAX_LAST_DAY_OFFSET = 30;
 const MAX_WEEKDAY_ORDINAL = 5;
 
 /** Returns the Monday to Friday nearest to `targetDay`, within the month of `day`. */
-function getNearestWorkday(targetDay: number, day: CalendarDay): number | null {
+function getNearestWorkday(targetDay: number, day: CivilDate): number | null {
   if (targetDay > day.monthLength) return null;
   const weekday = (day.weekday + targetDay - day.dayOfMonth + 35) % 7;
   if (weekday === SATURDAY) return targetDay === 1 ? 3 : targetDay - 1;
@@ -73,7 +73,7 @@ function parseDayField(text: string, parseItem: (item: string) => DayPredicate):
   if (text === '*' || text === '?') return () => true;
   const predicates = text.split(',').map(parseItem);
   // A search can test 26,000 dates against a long list, but only 826 kinds of day exist.
-  return memoize((day: CalendarDay) => predicates.some((predicate) => predicate(day)), {
+  return memoize((day: CivilDate) => predicates.some((predicate) => predicate(day)), {
     getCacheKey: (day) => (day.monthLength * 32 + day.dayOfMonth) * 7 + day.weekday,
   });
 }

@@ -1,14 +1,14 @@
 export type FieldName =
   'second' | 'minute' | 'hour' | 'dayOfMonth' | 'month' | 'dayOfWeek' | 'year';
 
-export interface CalendarDay {
+export interface CivilDate {
   dayOfMonth: number;
   /** 0 is Sunday. */
   weekday: number;
   monthLength: number;
 }
 
-export type DayPredicate = (day: CalendarDay) => boolean;
+export type DayPredicate = (day: CivilDate) => boolean;
 
 /** A parsed expression. Each list is sorted and has no duplicate. */
 export interface CronSchedule {

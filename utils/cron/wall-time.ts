@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 
 import { DAY_MS, MINUTE_MS } from '@/constants/time';
 
-import type { CalendarDay } from './types';
+import type { CivilDate } from './types';
 import { getZoneOffset, isZoneSupported, listZoneTransitions } from './zone-offsets';
 
 // A wall time is a zone's clock reading, encoded as the epoch milliseconds of that reading in UTC.
@@ -25,7 +25,7 @@ export function toInstant(wallTime: number, zone: string): number {
   return wallTime - (isBeforeChange ? offsetBefore : offsetAfter);
 }
 
-export function getCalendarDay(wallTime: number): CalendarDay {
+export function getCivilDate(wallTime: number): CivilDate {
   const date = new Date(wallTime);
   const lastDay = new Date(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1, 0));
   return {

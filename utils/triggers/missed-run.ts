@@ -6,7 +6,7 @@ import type { ScheduleMatch } from '@/types/trigger';
 import { getRunStart } from './job-trigger';
 import { joinWords } from '../cron/describe-days';
 import { findPreviousFire, listFireTimes } from '../cron/fires';
-import { formatWallDate, getCalendarDay, toInstant } from '../cron/wall-time';
+import { formatWallDate, getCivilDate, toInstant } from '../cron/wall-time';
 import { describeRunOutcome } from '../runs/run-outcome';
 import { isFailedState } from '../runs/run-state';
 import type { Prediction } from '../schedule/prediction';
@@ -34,7 +34,7 @@ export interface MissedRunAnswer {
 export function matchSchedule({ schedule, zone }: Prediction, wallTime: number): ScheduleMatch {
   const time = toInstant(wallTime, zone);
   const date = new Date(wallTime);
-  const day = getCalendarDay(wallTime);
+  const day = getCivilDate(wallTime);
   const excludedValues = [
     !schedule.minutes.includes(date.getUTCMinutes()) && `minute ${date.getUTCMinutes()}`,
     !schedule.hours.includes(date.getUTCHours()) && `hour ${date.getUTCHours()}`,
