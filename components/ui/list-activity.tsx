@@ -1,9 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, type ReactNode } from 'react';
+import { Activity, type ReactNode, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 function FocusedActivity({ children }: { children: ReactNode }) {
-  return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
+  const isFocused = useIsFocused();
+  // Hiding runs the list's effect cleanups, which dispose it. A disposed list throws if its data
+  // shrinks, so it keeps its props until its effects have run again.
+  const [frozenChildren, setFrozenChildren] = useState<ReactNode>(null);
+  if (!isFocused && frozenChildren === null) setFrozenChildren(children);
+  useEffect(() => {
+    if (isFocused) setFrozenChildren(null);
+  }, [isFocused]);
+
+  return <Activity mode={isFocused ? 'visible' : 'hidden'}>{frozenChildren ?? children}</Activity>;
 }
 
 /**

@@ -198,3 +198,18 @@ test('a task mapped over 1,000 items renders only the visible rows', async ({ pa
   await expect(getTaskRows(page, 'copy#0')).toBeVisible();
   expect(await getTaskRows(page).count()).toBeLessThan(50);
 });
+
+test('the run list can shrink while a run covers it', async ({ page, daemon }) => {
+  daemon.openGate();
+  daemon.decideGate(daemon.openGate(), 'approve');
+  await pairAndOpenWorkflows(page, daemon);
+  await getWorkflowRunRows(page, 'Waiting at release-gate').click();
+  await getButton(page, 'Approve').click();
+  await expect(getWorkflowRunStatus(page)).toContainText('Succeeded');
+  const countPolls = () => daemon.listRequests('GET', '/dags').length;
+  await expect.poll(countPolls).toBeGreaterThan(countPolls() + 1);
+
+  await getButton(page, 'Back').click();
+
+  await expect(getWorkflowRunRows(page, 'Succeeded')).toHaveCount(2);
+});
