@@ -31,6 +31,11 @@ export function formatDuration(durationMs: number): string {
   return formatUnits(durationMs, 2);
 }
 
+/** Like `formatDuration`, but rounded to at least one whole second, for a timer that is running. */
+export function formatWholeSeconds(durationMs: number): string {
+  return formatDuration(Math.max(1, Math.round(durationMs / SECOND_MS)) * SECOND_MS);
+}
+
 /** For example `4 min ago` or `in 2 h`. */
 export function formatRelativeTime(timestamp: number, now: number): string {
   const distanceMs = Math.abs(now - timestamp);

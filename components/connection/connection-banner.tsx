@@ -7,13 +7,13 @@ import { ToggleableTime } from '@/components/ui/relative-time';
 import { UNREACHABLE_FAILURE_COUNT } from '@/constants/limits';
 import { useServices } from '@/contexts/services-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
-import { useClockValue } from '@/hooks/use-now';
+import { useIsInContact } from '@/hooks/use-is-in-contact';
 import { useConnection } from '@/store/connections-store';
 import { resetDaemonRoutes } from '@/sync/daemon-clients';
 import { pollServer } from '@/sync/polling/poll-server';
 import type { ConnectionProblem } from '@/types/connection';
 import type { Server } from '@/types/server';
-import { isDataCurrent, needsRepairing } from '@/utils/health';
+import { needsRepairing } from '@/utils/health';
 import { getAddressRoute } from '@/utils/network/address-slot';
 import { describeProblem, type Diagnosis } from '@/utils/network/diagnosis';
 import { getRepairingRoute } from '@/utils/routes';
@@ -48,10 +48,9 @@ function RetryButton({ serverId }: { serverId: string }) {
 
 /** Says why a server's data is not current, and what to do. Renders nothing while it is current. */
 export function ConnectionBanner({ server }: { server: Server }) {
-  const connection = useConnection(server.id);
-  const isCurrent = useClockValue((now) => isDataCurrent(connection, server.pollSeconds, now));
-  const { problem, lastSeenAt, failureCount } = connection;
-  if (problem === null && (isCurrent || lastSeenAt === null)) return null;
+  const { problem, lastSeenAt, failureCount } = useConnection(server.id);
+  const isInContact = useIsInContact(server);
+  if (problem === null && (isInContact || lastSeenAt === null)) return null;
 
   const { title, nextStep } = problem ? describeProblem(problem) : OLD_DATA_DIAGNOSIS;
   const isBlocked = needsRepairing(problem);

@@ -5,10 +5,9 @@ import { useDisplayTone, useIsDataCached } from '@/components/ui/cached-data';
 import { Icon } from '@/components/ui/icon';
 import { RUN_STATE_APPEARANCES } from '@/components/ui/status-appearances';
 import { Text } from '@/components/ui/text';
-import { SECOND_MS } from '@/constants/time';
 import { useClockValue } from '@/hooks/use-now';
 import type { Run } from '@/types/run';
-import { formatDuration, formatRelativeTime } from '@/utils/format';
+import { formatRelativeTime, formatWholeSeconds } from '@/utils/format';
 import { describeOutcomeWithNode, describeRunResult } from '@/utils/jobs/job-texts';
 
 function describeTiming(run: Run, now: number): string {
@@ -16,8 +15,7 @@ function describeTiming(run: Run, now: number): string {
     return compact([describeRunResult(run), formatRelativeTime(run.endedAt, now)]).join(' · ');
   }
   if (run.startedAt === null) return 'In progress';
-  const elapsedSeconds = Math.max(1, Math.round((now - run.startedAt) / SECOND_MS));
-  return `${formatDuration(elapsedSeconds * SECOND_MS)} so far`;
+  return `${formatWholeSeconds(now - run.startedAt)} so far`;
 }
 
 export function RunHeadline({ serverId, run }: { serverId: string; run: Run }) {

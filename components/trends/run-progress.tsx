@@ -9,12 +9,8 @@ import { useNow } from '@/hooks/use-now';
 import { useRunningRun } from '@/hooks/use-running-run';
 import type { Job } from '@/types/job';
 import type { Server } from '@/types/server';
-import { formatDuration } from '@/utils/format';
+import { formatDuration, formatWholeSeconds } from '@/utils/format';
 import { getUsualDuration, type UsualDuration } from '@/utils/trends/usual-duration';
-
-function formatWholeSeconds(durationMs: number): string {
-  return formatDuration(Math.max(1, Math.round(durationMs / SECOND_MS)) * SECOND_MS);
-}
 
 function describeProgress(elapsedMs: number, usual: UsualDuration | null): string {
   if (usual === null) return 'Too few successful runs to know how long it usually takes';
