@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import type { AppServices } from '@/services/app-services';
 import { type DaemonEndpoint, verifyDaemonIdentity } from '@/services/daemon/client-identity';
 import { RequestError } from '@/services/transport/request-error';
@@ -17,6 +19,12 @@ export function findServerByAddress(baseUrl: string): Server | undefined {
   );
 }
 
+export function findAddressByOrigin(server: Server, url: string): ServerAddress | undefined {
+  return compact([server, server.secondaryAddress]).find(({ baseUrl }) =>
+    hasSameOrigin(baseUrl, url),
+  );
+}
+
 export async function loadAddressForm(
   services: AppServices,
   address: ServerAddress | null,
@@ -33,9 +41,7 @@ export async function loadPairingForm(
   draft: PairingDraft,
 ): Promise<PairingFormInput> {
   const server = draft.repairedServerId === null ? undefined : getServer(draft.repairedServerId);
-  const savedAddress = [server, server?.secondaryAddress].find(
-    (address) => address && hasSameOrigin(address.baseUrl, draft.url),
-  );
+  const savedAddress = server && findAddressByOrigin(server, draft.url);
   const { certFingerprint, headers } = await loadAddressForm(services, savedAddress ?? null);
   const relayUrl = useRelaySettingsStore.getState().customRelayUrl ?? services.configuredRelayUrl;
   return {

@@ -35,26 +35,42 @@ test('pairing: an unusable QR code is explained, and manual entry stays at hand'
   await expect(getField(page, 'Server address')).toBeVisible();
 });
 
-test('pro: buying at the server limit carries on with the scanned code', async ({
-  page,
-  daemon,
-  startDaemon,
-  showQrCode,
-}) => {
-  const secondDaemon = await startDaemon();
-  await showQrCode(daemon.pairingText);
-  await page.goto('/');
-  await getButton(page, 'Pair a server').click();
-  await confirmPairing(page, { pollSeconds: 30 });
-  await showQrCode(secondDaemon.pairingText);
-  await getButton(page, 'Pair a server').click();
-  await getField(page, 'Name').fill('Staging');
-  await getButton(page, 'Save').click();
-  await getButton(page, 'Buy Pro').waitFor();
-  expect(secondDaemon.listRequests()).toEqual([]);
+test.describe('on base with one server', () => {
+  test.beforeEach(async ({ page, daemon, showQrCode }) => {
+    await showQrCode(daemon.pairingText);
+    await page.goto('/');
+    await getButton(page, 'Pair a server').click();
+    await confirmPairing(page, { pollSeconds: 30 });
+  });
 
-  await getButton(page, 'Buy Pro').click();
+  test('acceptance 4: a second QR code opens the Paywall and adds no server', async ({
+    page,
+    startDaemon,
+    showQrCode,
+  }) => {
+    const secondDaemon = await startDaemon();
+    await showQrCode(secondDaemon.pairingText);
 
-  await expect(getServerCard(page, 'Staging')).toBeVisible();
-  expect(secondDaemon.listRequests('POST', '/pair')).toHaveLength(1);
+    await getButton(page, 'Pair a server').click();
+
+    await expect(getVisibleText(page, 'A second server needs Pro')).toBeVisible();
+    expect(secondDaemon.listRequests()).toEqual([]);
+    await page.goto('/');
+    await expect(getServerCard(page)).toHaveCount(1);
+  });
+
+  test('pro: buying carries on with the scanned code', async ({
+    page,
+    startDaemon,
+    showQrCode,
+  }) => {
+    const secondDaemon = await startDaemon();
+    await showQrCode(secondDaemon.pairingText);
+    await getButton(page, 'Pair a server').click();
+
+    await getButton(page, 'Buy Pro').click();
+    await confirmPairing(page, { name: 'Staging', pollSeconds: 30 });
+
+    expect(secondDaemon.listRequests('POST', '/pair')).toHaveLength(1);
+  });
 });
