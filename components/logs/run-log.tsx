@@ -74,15 +74,20 @@ export function RunLog({ server, jobName, finishedRun }: RunLogProps) {
         )
       }
     >
-      {run && !isKeyboardVisible && (
+      {!isKeyboardVisible && (
         <View className="gap-2 px-4 pb-2">
-          <RunHeadline serverId={server.id} run={run} />
-          <SegmentedControl
-            label="Run sections"
-            options={successLog ? RUN_TABS : TABS_WITHOUT_CHANGES}
-            value={tab}
-            onChange={setTab}
-          />
+          <ConnectionBanner isCompact server={server} />
+          {run && (
+            <>
+              <RunHeadline serverId={server.id} run={run} />
+              <SegmentedControl
+                label="Run sections"
+                options={successLog ? RUN_TABS : TABS_WITHOUT_CHANGES}
+                value={tab}
+                onChange={setTab}
+              />
+            </>
+          )}
         </View>
       )}
       {tab === 'log' || run === null ? (
@@ -95,7 +100,6 @@ export function RunLog({ server, jobName, finishedRun }: RunLogProps) {
         />
       ) : (
         <ScrollBody key={tab}>
-          <ConnectionBanner server={server} />
           {tab === 'changes' && keptLog && successLog && (
             <LogChanges log={keptLog} successLog={successLog} />
           )}

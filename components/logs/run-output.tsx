@@ -1,4 +1,3 @@
-import { ConnectionBanner } from '@/components/connection/connection-banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { LoadingState } from '@/components/ui/loading-state';
 import { ScrollBody } from '@/components/ui/scroll-body';
@@ -55,7 +54,6 @@ export function RunOutput({ server, jobName, run, snapshot, keptLog }: RunOutput
   if (streamStatus === 'connecting') return <LoadingState label="Loading the log…" />;
   return (
     <ScrollBody>
-      <ConnectionBanner server={server} />
       <EmptyState {...explainMissingLog(job, run, snapshot)} />
     </ScrollBody>
   );
