@@ -3,6 +3,7 @@ import { compact, minBy, uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { useIsDataCached } from '@/components/ui/cached-data';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { COLORS, type ColorToken } from '@/constants/theme';
@@ -20,6 +21,14 @@ function describePoint(chart: Chart, point: ChartPoint): Pick<Chart, 'figure' | 
     figure: value === null ? 'No data' : formatChartValue(value, chart.unit),
     caption: compact([format(point.at, TIME_FORMATS[chart.resolution]), point.note]).join(' · '),
   };
+}
+
+/** Cached data loses its live colors. A `warning` line marks a problem, and keeps its color. */
+function muteLines(chart: Chart): Chart {
+  const lines = chart.lines.map((line) =>
+    line.color === 'warning' ? line : { ...line, color: 'muted' as const },
+  );
+  return { ...chart, lines };
 }
 
 function ColorDot({ color }: { color: ColorToken }) {
@@ -53,7 +62,8 @@ function ChartHeader({ title, lines }: Pick<Chart, 'title' | 'lines'>) {
 }
 
 /** The figure is above the plot, where the finger that selects a point does not cover it. */
-export function ChartCard({ chart }: { chart: Chart }) {
+export function ChartCard({ chart: liveChart }: { chart: Chart }) {
+  const chart = useIsDataCached() ? muteLines(liveChart) : liveChart;
   const { points } = chart;
   const [selectedAt, setSelectedAt] = useState<number>();
   // New samples change which points the thinning keeps, so the selection is a time.

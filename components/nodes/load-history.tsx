@@ -1,5 +1,6 @@
 import { ChartCard } from '@/components/charts/chart-card';
 import { EmptyChartCard } from '@/components/charts/empty-chart-card';
+import { CachedDataProvider } from '@/components/server/cached-data-provider';
 import { ConfigSnippet } from '@/components/ui/config-snippet';
 import { QueryContent } from '@/components/ui/query-content';
 import { Section } from '@/components/ui/section';
@@ -60,7 +61,9 @@ export function LoadHistorySection({ server, node }: { server: Server; node: Clu
   return (
     <Section title="Load history">
       {nodeServer ? (
-        <ServerLoadHistory server={nodeServer} />
+        <CachedDataProvider server={nodeServer}>
+          <ServerLoadHistory server={nodeServer} />
+        </CachedDataProvider>
       ) : (
         <EmptyChartCard
           title={`The history is on ${nodeName}`}

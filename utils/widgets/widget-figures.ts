@@ -83,11 +83,14 @@ export function buildWidgetFigures(
     listWidgetItems(source).map((item) => ({ item, source })),
   );
   const counts = countBy(uniqBy(items, getItemKey), ({ item }) => KIND_PROPERTIES[item.kind].group);
+  const isRunningCountCached = items.some(
+    ({ item, source }) => item.kind === 'running' && source.state.connection.failureCount > 0,
+  );
   return {
     countLines: [
       [createCount('failed', 'danger', counts.failed), createCount('late', 'warning', counts.late)],
       [
-        createCount('running', 'info', counts.running),
+        createCount('running', isRunningCountCached ? 'muted' : 'info', counts.running),
         createCount(counts.gate === 1 ? 'gate' : 'gates', 'warning', counts.gate),
       ],
     ],

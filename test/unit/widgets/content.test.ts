@@ -82,6 +82,21 @@ it('keeps a new failure in color while another server has been unreachable for a
   expect(rows[1]).toMatchObject({ name: 'zip-logs', tone: 'danger' });
 });
 
+it.each([
+  ['muted', 'its own server', UNREACHABLE, {}],
+  ['info', 'another server', {}, UNREACHABLE],
+])(
+  'counts a running job as %s while %s is unreachable',
+  (expectedTone, _, connection, otherConnection) => {
+    const { countLines } = getSnapshot(
+      { jobs: [buildJob({ isRunning: true })], connection },
+      { clusterKey: 'server-2', connection: otherConnection },
+    );
+
+    expect(countLines[1][0]).toEqual({ value: '1', label: 'running', tone: expectedTone });
+  },
+);
+
 it('shows no counts before the first poll', () => {
   const snapshot = getSnapshot({ connection: { lastSeenAt: null, lastAttemptAt: null } });
 
