@@ -39,6 +39,7 @@ module.exports = [
           label: 'Fleet health',
           minWidth: '110dp',
           targetCellWidth: 2,
+          previewImage: './assets/widget-preview-small.png',
         },
         {
           ...androidDefaults,
@@ -46,6 +47,7 @@ module.exports = [
           label: 'Fleet health and jobs',
           minWidth: '250dp',
           targetCellWidth: 4,
+          previewImage: './assets/widget-preview-medium.png',
         },
       ],
     },

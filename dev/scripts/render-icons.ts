@@ -1,10 +1,11 @@
-// Renders the app icons and the splash image in assets/ from the brand mark.
+// Renders assets/: the app icons and the splash image from the brand mark, and the widget previews.
 
 import { BRAND_MARK_PATHS } from '@/constants/brand-mark';
 import { COLORS } from '@/constants/theme';
 import { chromium } from '@playwright/test';
 
 import { getChromiumOptions } from './chromium-options';
+import { renderWidgetPreviews } from './render-widget-previews';
 
 const IMAGES = [
   { name: 'icon', size: 1024, margin: 14, background: COLORS.card, moonColor: COLORS.accent },
@@ -28,6 +29,7 @@ async function renderIcons(): Promise<void> {
       </body>`);
     await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
   }
+  await renderWidgetPreviews(browser);
   await browser.close();
 }
 

@@ -122,6 +122,11 @@ describe('prebuilt projects', () => {
         /android:updatePeriodMillis="1800000"/,
       );
     });
+
+    it(`Android has a picker image for the ${widgetName} widget`, () => {
+      const imagePath = `android/app/src/main/res/drawable/${widgetName.toLowerCase()}_preview.png`;
+      assert.match(readProjectFile(imagePath), /^.PNG/);
+    });
   }
 
   it('Android adds only the permissions that the app uses', () => {
