@@ -39,13 +39,15 @@ function createAppCommand(port: number, proxyUrl: string, relayUrl: string | und
 
 async function prepareRelay() {
   if (!process.env.DATABASE_URL) {
-    console.log('DATABASE_URL is not set, so the relay is off and push uses an in-memory channel.');
+    console.log('DATABASE_URL is not set, so the relay is off and alerts arrive by polling only.');
     return null;
   }
   const port = await choosePort('relay');
   const env = { HOST: '127.0.0.1', PORT: String(port) };
+  const url = `http://127.0.0.1:${port}`;
   return {
-    url: `http://127.0.0.1:${port}`,
+    url,
+    alertsUrl: `${url}/v1/alerts`,
     command: { name: 'relay', command: 'npm run --silent relay', env },
   };
 }
@@ -61,7 +63,11 @@ async function printPairingCode(daemon: FakeDaemon): Promise<void> {
 }
 
 /** Waits for Metro first, so that the printed address works at once. */
-async function printInstructions(appUrl: string, daemon: FakeDaemon): Promise<void> {
+async function printInstructions(
+  appUrl: string,
+  daemon: FakeDaemon,
+  alertsUrl: string | undefined,
+): Promise<void> {
   const isMetroReady = () =>
     fetch(`${appUrl}/status`).then(
       ({ ok }) => ok,
@@ -70,6 +76,7 @@ async function printInstructions(appUrl: string, daemon: FakeDaemon): Promise<vo
   // An unreferenced timer lets the process exit if Metro fails to start.
   while (!(await isMetroReady())) await sleep(READY_CHECK_INTERVAL_MS, null, { ref: false });
   await printPairingCode(daemon);
+  if (alertsUrl) console.log(`For push from your own daemon, set push.relay.url to ${alertsUrl}\n`);
   console.log(`Open the app at ${appUrl}. The first load builds it. Press Ctrl-C to stop.\n`);
 }
 
@@ -81,7 +88,7 @@ async function startDevelopment(): Promise<void> {
   const port = await choosePort('daemon');
   const daemon = await startFakeDaemon({ name: 'Sample fleet', port, jobs: [], workflows: [] });
   const stopSampleFleet = startSampleFleet(daemon);
-  if (relay) enablePush(daemon, { alertsUrl: `${relay.url}/v1/alerts` });
+  if (relay) enablePush(daemon, { alertsUrl: relay.alertsUrl });
   daemon.onEvent(({ type }) => {
     if (type === 'device_paired') void printPairingCode(daemon);
   });
@@ -90,7 +97,7 @@ async function startDevelopment(): Promise<void> {
   const { result } = concurrently(relay ? [appCommand, relay.command] : [appCommand], {
     killOthersOn: ['success', 'failure'],
   });
-  void printInstructions(appUrl, daemon);
+  void printInstructions(appUrl, daemon, relay?.alertsUrl);
   const [failure] = await attemptAsync(() => result);
   stopSampleFleet();
   await Promise.all([daemon.close(), proxy.close()]);
