@@ -12,12 +12,12 @@ export const CHECK_APPEARANCES: Record<CheckStatus, StatusAppearance> = {
 export const VERDICTS: Record<CheckStatus, { title: string; message: string }> = {
   passed: {
     title: 'Yes, alerts get through',
-    message: 'Every link from your servers to this phone works.',
+    message: 'Every step from your servers to this phone works.',
   },
   unknown: {
     title: 'Probably',
-    message: 'Nothing looks broken, but not every link is confirmed yet.',
+    message: 'Nothing looks broken, but not every step is confirmed yet.',
   },
   warning: { title: 'Not right away', message: 'Some alerts can wait. The checks below say why.' },
-  failed: { title: 'You may not be woken', message: 'A link is broken. Its fix is below.' },
+  failed: { title: 'You may not be woken', message: 'A check failed. Its fix is below.' },
 };

@@ -38,7 +38,7 @@ export function ReadinessScreen() {
           <EmptyState
             icon="notifications-outline"
             title="Nothing to wake you yet"
-            message="Pair a server, and Nightjar checks each link between it and this phone."
+            message="Pair a server, and Nightjar checks each step between it and this phone."
             action={{ label: 'Pair a server', onPress: () => router.push('/pair/scan') }}
           />
         )}

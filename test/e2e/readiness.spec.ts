@@ -9,7 +9,7 @@ function getVerdict(page, name) {
   return page.getByRole('heading', { name });
 }
 
-test('on-call 4: each broken link offers its fix, and a test alert shows its round trip', async ({
+test('on-call 4: each failed check offers its fix, and a test alert shows its round trip', async ({
   page,
   daemon,
   relay,

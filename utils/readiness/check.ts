@@ -20,7 +20,7 @@ export type ReadinessFix = { label: string } & (
 /** `failed`: alerts do not arrive. `warning`: they can arrive late. */
 export type CheckStatus = 'failed' | 'warning' | 'unknown' | 'passed';
 
-/** One link between a failing job and a notification. */
+/** One step between a failing job and a notification. */
 export interface ReadinessCheck {
   id: string;
   status: CheckStatus;
