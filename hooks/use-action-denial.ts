@@ -1,12 +1,17 @@
 import { useConnection } from '@/store/connections-store';
 import { isOverServerLimit, useEntitlementStore } from '@/store/entitlement-store';
-import { useServers } from '@/store/servers-store';
+import { useIsDemo, useServers } from '@/store/servers-store';
 import type { Server } from '@/types/server';
-import { type ActionScope, getPermissionDenial } from '@/utils/actions/action-policy';
+import { type ActionScope, DEMO_DENIAL, getPermissionDenial } from '@/utils/actions/action-policy';
 
 export function useIsOverServerLimit(serverId: string): boolean {
   const isPro = useEntitlementStore((state) => state.pro);
   return isOverServerLimit(serverId, useServers(), isPro);
+}
+
+/** Like `useActionDenial`, for an action that changes the phone and needs no server. */
+export function useDemoDenial(): string | null {
+  return useIsDemo() ? DEMO_DENIAL : null;
 }
 
 /** Returns the reason to show beside a disabled action, or null if the action is available. */

@@ -2,9 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { DenialNote } from '@/components/ui/denial-note';
 import { Text } from '@/components/ui/text';
 import { MINUTE_MS } from '@/constants/time';
 import { useServices } from '@/contexts/services-context';
+import { useDemoDenial } from '@/hooks/use-action-denial';
 import { CALENDAR_QUERY_KEY, useCalendarAction } from '@/hooks/use-calendar-action';
 import { useNow } from '@/hooks/use-now';
 import { useScheduledJobs } from '@/hooks/use-scheduled-jobs';
@@ -49,9 +51,11 @@ function CalendarExport({ subject, target }: { subject: CalendarSubject; target:
   const services = useServices();
   const jobs = useScheduledJobs()[server.id];
   const now = useNow(MINUTE_MS, server.id);
+  const denial = useDemoDenial();
   const { data: hasEvents = false } = useQuery({
     queryKey: [CALENDAR_QUERY_KEY, 'has-events', server.id, jobName],
     queryFn: async () => (await listOwnEvents(services, subject)).length > 0,
+    enabled: !server.isDemo,
     gcTime: 0,
   });
   const add = useCalendarAction(
@@ -85,6 +89,7 @@ function CalendarExport({ subject, target }: { subject: CalendarSubject; target:
         {eventCount > 0 && !isTooLarge && (
           <Button
             label={`${hasEvents ? 'Update' : 'Add'} ${formatCount(eventCount, 'event')}`}
+            isDisabled={denial !== null}
             isLoading={add.isPending}
             onPress={add.run}
           />
@@ -98,6 +103,7 @@ function CalendarExport({ subject, target }: { subject: CalendarSubject; target:
           />
         )}
       </CalendarProgress>
+      <DenialNote denial={denial} />
     </>
   );
 }

@@ -1,5 +1,7 @@
 import { Button } from '@/components/ui/button';
+import { DenialNote } from '@/components/ui/denial-note';
 import { useServices } from '@/contexts/services-context';
+import { useDemoDenial } from '@/hooks/use-action-denial';
 import { useCalendarAction } from '@/hooks/use-calendar-action';
 import { useCalendarTargetStore } from '@/store/calendar-store';
 import { removeFromCalendar } from '@/sync/calendar/calendar-events';
@@ -12,6 +14,7 @@ import { CalendarSheetRow } from './calendar-sheet-row';
 export function CalendarSettingsRow() {
   const services = useServices();
   const targetTitle = useCalendarTargetStore((state) => state.calendar?.title);
+  const denial = useDemoDenial();
   const removeAll = useCalendarAction(
     () => removeFromCalendar(services, null),
     (writeCount) => `Removed ${formatCount(writeCount, 'event')}`,
@@ -29,10 +32,12 @@ export function CalendarSettingsRow() {
             <Button
               variant="destructive"
               label="Remove all Nightjar events"
+              isDisabled={denial !== null}
               isLoading={removeAll.isPending}
               onPress={removeAll.run}
             />
           </CalendarProgress>
+          <DenialNote denial={denial} />
         </>
       )}
     </CalendarSheetRow>

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { useServices } from '@/contexts/services-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { CALENDAR_QUERY_KEY } from '@/hooks/use-calendar-action';
+import { DEMO_CALENDARS } from '@/services/demo/demo-calendars';
 import type { DeviceCalendar } from '@/services/device/calendar';
 import { useIsDemo } from '@/store/servers-store';
 
@@ -61,21 +62,15 @@ export function CalendarSheetRow({ children, ...rowProps }: CalendarSheetRowProp
   const isDemo = useIsDemo();
   const [isOpen, setIsOpen] = useState(false);
   const openSheet = useAsyncAction(async () => {
-    await calendar.requestPermission();
+    if (!isDemo) await calendar.requestPermission();
     setIsOpen(true);
   });
 
   return (
     <>
-      <ListRow
-        icon="calendar-outline"
-        {...rowProps}
-        {...(isDemo && { subtitle: 'Not available in the demo', value: undefined })}
-        isDisabled={isDemo}
-        onPress={() => openSheet.run()}
-      />
+      <ListRow icon="calendar-outline" {...rowProps} onPress={() => openSheet.run()} />
       <Sheet isOpen={isOpen} title={rowProps.title} onClose={() => setIsOpen(false)}>
-        <CalendarAccess>{children}</CalendarAccess>
+        {isDemo ? children(DEMO_CALENDARS) : <CalendarAccess>{children}</CalendarAccess>}
       </Sheet>
     </>
   );

@@ -41,6 +41,7 @@ export function JobActions({ server, job, isCompact = false }: JobActionsProps) 
   const [isPauseSheetOpen, setIsPauseSheetOpen] = useState(false);
   const [pending, setPending] = useState<PendingAction | null>(null);
   const startDenial = denial ?? (job.isEnabled ? null : DISABLED_JOB_MESSAGE);
+  const canPreviewPause = server.isDemo && !isCompact;
 
   function requestAction(action: JobAction, onAccept: () => void): void {
     const confirmation = getActionConfirmation(action, job, nodeName);
@@ -83,6 +84,7 @@ export function JobActions({ server, job, isCompact = false }: JobActionsProps) 
           <Button
             {...buttonProps}
             label={isCompact ? 'Pause 1 h' : 'Pause'}
+            isDisabled={denial !== null && !canPreviewPause}
             isLoading={pause.isPending}
             onPress={() => requestAction('pause', startPause)}
           />
@@ -91,7 +93,6 @@ export function JobActions({ server, job, isCompact = false }: JobActionsProps) 
           <Button
             {...buttonProps}
             label="Cancel run"
-
             variant="destructive"
             isLoading={cancel.isPending}
             onPress={() => requestAction('cancel', cancel.run)}
@@ -103,6 +104,7 @@ export function JobActions({ server, job, isCompact = false }: JobActionsProps) 
       <PauseSheet
         isOpen={isPauseSheetOpen}
         serverId={server.id}
+        denial={denial}
         onPause={pause.run}
         onClose={() => setIsPauseSheetOpen(false)}
       />

@@ -75,7 +75,7 @@ export function JobStatusCard({ serverId, job, run }: JobStatusCardProps) {
   return (
     <Card testID="job-status" className="gap-2 pt-2">
       <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
-        <View className="max-w-full flex-row flex-wrap gap-1.5">
+        <View className="max-w-full flex-row flex-wrap gap-1.5 py-2">
           {statuses.map((status) => (
             <StatusBadge key={status} {...JOB_STATUS_APPEARANCES[status]} />
           ))}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { DenialNote } from '@/components/ui/denial-note';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -25,11 +26,13 @@ const DURATION_OPTIONS = [
 interface PauseSheetProps {
   isOpen: boolean;
   serverId: string;
+  /** Why the job cannot be paused, or null if it can. */
+  denial: string | null;
   onPause: (request: PauseRequest) => void;
   onClose: () => void;
 }
 
-export function PauseSheet({ isOpen, serverId, onPause, onClose }: PauseSheetProps) {
+export function PauseSheet({ isOpen, serverId, denial, onPause, onClose }: PauseSheetProps) {
   const now = useNow(MINUTE_MS, serverId);
   const [note, setNote] = useState('');
 
@@ -54,6 +57,7 @@ export function PauseSheet({ isOpen, serverId, onPause, onClose }: PauseSheetPro
         defaultValue={note}
         onChangeText={setNote}
       />
+      <DenialNote denial={denial} />
       <RowGroup>
         {DURATION_OPTIONS.map(({ label, durationMs }) => (
           <ListRow
@@ -61,6 +65,7 @@ export function PauseSheet({ isOpen, serverId, onPause, onClose }: PauseSheetPro
             title={label}
             value={`until ${formatShortTime(now + durationMs, now)}`}
             trailing={false}
+            isDisabled={denial !== null}
             onPress={() => submitPause(durationMs)}
           />
         ))}

@@ -5,7 +5,11 @@ import { LoadingState } from '@/components/ui/loading-state';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { useLogSession } from '@/hooks/use-log-session';
 import { getTaskSubject, selectSubjectLogs, useKeptLogs } from '@/store/kept-logs-store';
-import { followTaskLog, getStreamedTaskSubject } from '@/sync/logs/follow-task-log';
+import {
+  followTaskLog,
+  getStreamedTaskSubject,
+  readArchivedTaskLog,
+} from '@/sync/logs/follow-task-log';
 import type { Server } from '@/types/server';
 import type { GateReference } from '@/types/workflow';
 import { joinTaskAttempts } from '@/utils/logs/task-attempts';
@@ -34,15 +38,25 @@ interface TaskLogViewerProps {
   runId?: string | null;
   /** A push does not name the instance of a mapped task, so its lines are shown only on failed ones. */
   hasFailed?: boolean;
+  hasArchivedLog: boolean;
 }
 
-function TaskLog({ server, task, isRunning, runId, hasFailed = false }: TaskLogViewerProps) {
+function TaskLog({
+  server,
+  task,
+  isRunning,
+  runId,
+  hasFailed = false,
+  hasArchivedLog,
+}: TaskLogViewerProps) {
   const isRunningRef = useRef(isRunning);
   useEffect(() => {
     isRunningRef.current = isRunning;
   }, [isRunning]);
   const snapshot = useLogSession(server, (session) =>
-    followTaskLog(session, server.id, task, () => isRunningRef.current),
+    hasArchivedLog
+      ? readArchivedTaskLog(session, task)
+      : followTaskLog(session, server.id, task, () => isRunningRef.current),
   );
   const keptLogs = useKeptLogs(server.id);
 
@@ -54,13 +68,15 @@ function TaskLog({ server, task, isRunning, runId, hasFailed = false }: TaskLogV
       : [];
   const streamedLogs = selectSubjectLogs(keptLogs, getStreamedTaskSubject(task));
 
+  const isServed = isRunning || hasArchivedLog;
+
   if (snapshot.log.lines.length > 0) {
     return (
       <LogViewer
         key="streamed"
         hasFailed={hasFailed}
         log={snapshot.log}
-        status={isRunning ? snapshot.status : 'complete'}
+        status={isServed ? snapshot.status : 'complete'}
       />
     );
   }
@@ -75,16 +91,19 @@ function TaskLog({ server, task, isRunning, runId, hasFailed = false }: TaskLogV
       />
     );
   }
-  if (isRunning && snapshot.status === 'connecting')
+  if (isServed && snapshot.status === 'connecting')
     return <LoadingState label="Loading the log…" />;
+  const connectionExplanation = isServed ? explainConnection(snapshot) : null;
   return (
     <ScrollBody>
-      <EmptyState {...(isRunning ? (explainConnection(snapshot) ?? NO_OUTPUT_YET) : NO_LOG)} />
+      <EmptyState {...(connectionExplanation ?? (isRunning ? NO_OUTPUT_YET : NO_LOG))} />
     </ScrollBody>
   );
 }
 
 /** Fills its parent, which must not scroll. */
 export function TaskLogViewer(props: TaskLogViewerProps) {
-  return <TaskLog key={getStreamedTaskSubject(props.task)} {...props} />;
+  return (
+    <TaskLog key={`${getStreamedTaskSubject(props.task)}/${props.hasArchivedLog}`} {...props} />
+  );
 }

@@ -10,8 +10,14 @@ import { CertificateRows, FingerprintRow } from './certificate-rows';
 import { HeaderFields } from './header-fields';
 import { TRANSPORT_APPEARANCES } from './transport-appearances';
 
+interface AddressFieldsProps {
+  payloadFingerprint: string | null;
+  /** A read-only address is not contacted, so its certificate is not shown. */
+  isReadOnly?: boolean;
+}
+
 /** The address, its transport, its certificate and its extra headers. Needs a `FormProvider`. */
-export function AddressFields({ payloadFingerprint }: { payloadFingerprint: string | null }) {
+export function AddressFields({ payloadFingerprint, isReadOnly = false }: AddressFieldsProps) {
   const { control } = useFormContext<AddressFormInput>();
   const addressText = useWatch({ control, name: 'address' });
   const { field: pinField } = useController({ control, name: 'certFingerprint' });
@@ -34,6 +40,7 @@ export function AddressFields({ payloadFingerprint }: { payloadFingerprint: stri
         placeholder="https://cron.example.com"
         hint="Behind a proxy, include its sub-path."
         inputMode="url"
+        readOnly={isReadOnly}
         onChangeText={clearStalePin}
         onFocus={() => setTextBeforeEdit(addressText)}
         onBlur={() => setTextBeforeEdit(null)}
@@ -44,7 +51,7 @@ export function AddressFields({ payloadFingerprint }: { payloadFingerprint: stri
           {address.transport === 'https' && payloadFingerprint !== null && (
             <FingerprintRow fingerprint={payloadFingerprint} trustState="payload" />
           )}
-          {address.transport === 'https' && payloadFingerprint === null && (
+          {address.transport === 'https' && payloadFingerprint === null && !isReadOnly && (
             <CertificateRows
               baseUrl={address.url}
               pinnedFingerprint={pinField.value}
@@ -53,7 +60,7 @@ export function AddressFields({ payloadFingerprint }: { payloadFingerprint: stri
           )}
         </RowGroup>
       )}
-      <HeaderFields />
+      <HeaderFields canAddHeader={!isReadOnly} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import type { AddressFormInput } from '@/utils/pairing-forms';
 
-export function HeaderFields() {
+export function HeaderFields({ canAddHeader }: { canAddHeader: boolean }) {
   const { control } = useFormContext<AddressFormInput>();
   const { fields, append, remove } = useFieldArray({ control, name: 'headers' });
   return (
@@ -42,7 +42,8 @@ export function HeaderFields() {
           icon="key-outline"
           title="Add a header"
           subtitle="For a proxy or access gateway"
-          trailing={<Icon name="add" color="link" />}
+          trailing={<Icon name="add" color={canAddHeader ? 'link' : 'muted'} />}
+          isDisabled={!canAddHeader}
           onPress={() => append({ name: '', value: '' }, { shouldFocus: false })}
         />
       </RowGroup>

@@ -6,6 +6,7 @@ import { ProblemFingerprints } from '@/components/connection/fingerprint-text';
 import { Banner } from '@/components/ui/banner';
 import { BottomBar } from '@/components/ui/bottom-bar';
 import { Button } from '@/components/ui/button';
+import { DenialNote } from '@/components/ui/denial-note';
 import { Text } from '@/components/ui/text';
 import { getConnectionProblem } from '@/services/transport/request-error';
 import { describePairingError } from '@/sync/pairing/pairing-error';
@@ -14,12 +15,14 @@ interface SaveBarProps {
   /** Shown until the form is edited. */
   error: Error | null;
   errorAction?: { label: string; onPress: () => void };
+  /** Why Save is disabled. */
+  denial?: string | null;
   isSaving: boolean;
   onSave: () => void;
 }
 
 /** Keeps Save, and the reason it failed, in view below a scrolling form. Needs a `FormProvider`. */
-export function SaveBar({ error, errorAction, isSaving, onSave }: SaveBarProps) {
+export function SaveBar({ error, errorAction, denial = null, isSaving, onSave }: SaveBarProps) {
   const { errors: fieldErrors } = useFormState();
   const serializedValues = JSON.stringify(useWatch());
   const [submittedValues, setSubmittedValues] = useState(serializedValues);
@@ -44,6 +47,7 @@ export function SaveBar({ error, errorAction, isSaving, onSave }: SaveBarProps) 
       )}
       <Button
         label="Save"
+        isDisabled={denial !== null}
         isLoading={isSaving}
         onPress={() => {
           Keyboard.dismiss();
@@ -51,6 +55,7 @@ export function SaveBar({ error, errorAction, isSaving, onSave }: SaveBarProps) 
           onSave();
         }}
       />
+      <DenialNote denial={denial} />
     </BottomBar>
   );
 }

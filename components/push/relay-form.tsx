@@ -10,6 +10,7 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useIsDemo } from '@/store/servers-store';
 import { postToast } from '@/store/toast-store';
 import { probeRelay, setRelayUrl } from '@/sync/push/relay-address';
+import { DEMO_DENIAL } from '@/utils/actions/action-policy';
 import { relayFormSchema } from '@/utils/push/relay-form';
 import { describeRelayProblem } from '@/utils/push/relay-problem';
 
@@ -48,7 +49,7 @@ export function RelayForm({ relayUrl }: { relayUrl: string | null }) {
         name="address"
         label="Relay address"
         placeholder="https://relay.example.com"
-        hint={isDemo ? 'The demo is read-only.' : undefined}
+        hint={isDemo ? DEMO_DENIAL : undefined}
         inputMode="url"
         returnKeyType="done"
         readOnly={isDemo}

@@ -13,6 +13,7 @@ import { navigateBack, Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
+import { useDemoDenial } from '@/hooks/use-action-denial';
 import { loadAddressForm } from '@/sync/pairing/address-forms';
 import { removeSecondaryAddress, saveServerAddress } from '@/sync/pairing/edit-server';
 import type { Server } from '@/types/server';
@@ -35,6 +36,7 @@ function AddressForm({
   initialValues,
 }: AddressEditorProps & { initialValues: AddressFormInput }) {
   const services = useServices();
+  const denial = useDemoDenial();
   const form = useForm({ resolver: zodResolver(addressFormSchema), defaultValues: initialValues });
   const { isDirty } = useFormState({ control: form.control });
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -58,7 +60,7 @@ function AddressForm({
             'Nightjar switches to it when the first address stops answering. '}
           Saving sends this server’s access token to the address.
         </Text>
-        <AddressFields payloadFingerprint={null} />
+        <AddressFields payloadFingerprint={null} isReadOnly={denial !== null} />
         {slot === 'secondary' && initialValues.address !== '' && (
           <Button
             label="Remove second address"
@@ -70,6 +72,7 @@ function AddressForm({
       </ScrollBody>
       <SaveBar
         error={error}
+        denial={denial}
         isSaving={isPending || isSuccess}
         onSave={form.handleSubmit((values) => mutate(values))}
       />

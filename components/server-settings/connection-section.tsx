@@ -44,6 +44,7 @@ export function ConnectionSection({ server }: { server: Server }) {
           icon="qr-code"
           title="Re-pair this server"
           subtitle="For a new token or certificate. History and tags stay."
+          isDisabled={server.isDemo}
           onPress={() => router.push(getRepairingRoute(server.id))}
         />
       </RowGroup>

@@ -40,17 +40,15 @@ export function ServerSettings({ server }: { server: Server }) {
             <ServerAlertRows server={server} />
           </RowGroup>
         </Section>
+        <ConnectionSection server={server} />
         {!server.isDemo && (
-          <>
-            <ConnectionSection server={server} />
-            <Button
-              label="Delete server"
-              variant="destructive"
-              icon="trash-outline"
-              isLoading={deletion.isPending}
-              onPress={deletion.openDialog}
-            />
-          </>
+          <Button
+            label="Delete server"
+            variant="destructive"
+            icon="trash-outline"
+            isLoading={deletion.isPending}
+            onPress={deletion.openDialog}
+          />
         )}
       </ScrollBody>
       <DeleteServerDialog deletion={deletion} />

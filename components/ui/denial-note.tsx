@@ -1,6 +1,6 @@
 import { Text } from './text';
 
-/** Says why the buttons above it are disabled. Renders nothing if `denial` is null. */
+/** Says why the buttons next to it are disabled. Renders nothing if `denial` is null. */
 export function DenialNote({ denial }: { denial: string | null }) {
   if (denial === null) return null;
   return (

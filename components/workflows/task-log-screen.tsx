@@ -62,7 +62,7 @@ export function TaskLogScreen({ server, reference }: { server: Server; reference
       {run && task ? (
         <>
           <View className="gap-3 px-4 pb-3">
-            <ConnectionBanner server={server} />
+            <ConnectionBanner isCompact server={server} />
             <TaskSummary serverId={server.id} task={task} workflow={workflow} />
           </View>
           <TaskLogViewer
@@ -71,6 +71,7 @@ export function TaskLogScreen({ server, reference }: { server: Server; reference
             runId={run.runId}
             isRunning={task.state === 'running' || task.state === 'retrying'}
             hasFailed={task.failure !== null}
+            hasArchivedLog={task.hasArchivedLog}
           />
         </>
       ) : (

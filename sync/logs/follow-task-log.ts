@@ -17,6 +17,10 @@ export function getStreamedTaskSubject({ workflowName, runKey, taskKey }: GateRe
   return getTaskSubject(`${workflowName}.${taskKey}`, runKey);
 }
 
+function buildTaskPath({ workflowName, runKey, taskKey }: GateReference, resource: string): string {
+  return buildPath('dags', workflowName, 'runs', runKey, 'tasks', taskKey, resource);
+}
+
 /** Appends the task's current attempt to the session, and returns the lines of that attempt. */
 async function readAttempt(session: LogSession, path: string) {
   const attemptBuffer = createLogBuffer();
@@ -37,6 +41,11 @@ async function readAttempt(session: LogSession, path: string) {
   return attemptBuffer.getWindow();
 }
 
+export async function readArchivedTaskLog(session: LogSession, task: GateReference): Promise<void> {
+  await readAttempt(session, buildTaskPath(task, 'archived-log'));
+  session.publish({ status: 'complete' });
+}
+
 /** The daemon streams only a running attempt, so each retry or sensor poke needs a new request. */
 export async function followTaskLog(
   session: LogSession,
@@ -44,8 +53,7 @@ export async function followTaskLog(
   task: GateReference,
   isTaskRunning: () => boolean,
 ): Promise<void> {
-  const { workflowName, runKey, taskKey } = task;
-  const path = buildPath('dags', workflowName, 'runs', runKey, 'tasks', taskKey, 'logs');
+  const path = buildTaskPath(task, 'logs');
   const subject = getStreamedTaskSubject(task);
   while (true) {
     if (isTaskRunning()) {

@@ -11,7 +11,7 @@ import { getJobRow } from '../support/job-navigation';
 import { getButton, getVisibleText, openDemo, openServer } from '../support/navigation';
 import { getField, pairServer, submitManualEntry } from '../support/pairing';
 import { filterScreens, visitScreens, waitForScreen } from '../support/screen-tree';
-import { DEMO_SCREEN_TREES, SCREEN_TREES } from '../support/screens';
+import { SCREEN_TREES } from '../support/screens';
 
 const PAIRING_OPTIONS = { name: 'Production_euwest1_primary_scheduler_cluster', pollSeconds: 30 };
 
@@ -94,7 +94,7 @@ test('Back opens the parent screen after a cold deep link', async ({ page, daemo
 test('the demo loads every screen without an error', async ({ page }) => {
   await openDemo(page);
 
-  for (const tree of DEMO_SCREEN_TREES) {
+  for (const tree of SCREEN_TREES) {
     await visitScreens(page, tree, ({ name }) =>
       expect(getVisibleText(page, /^Could not/), name).toHaveCount(0),
     );

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/browser-test';
 import { filterVisible, openDemo } from '../support/navigation';
 import { visitScreens } from '../support/screen-tree';
-import { DEMO_SCREEN_TREES } from '../support/screens';
+import { SCREEN_TREES } from '../support/screens';
 
 const IMAGE_NAMES = ['fleet', 'jobs', 'log', 'trends', 'workflow', 'nodes', 'heatmap', 'alert'];
 /** The heading that is scrolled to the top of an image. */
@@ -14,7 +14,7 @@ test('writes the images in docs/images', async ({ page }) => {
   const writtenNames = [];
   await openDemo(page);
 
-  for (const tree of DEMO_SCREEN_TREES) {
+  for (const tree of SCREEN_TREES) {
     await visitScreens(page, tree, async ({ name }) => {
       if (!IMAGE_NAMES.includes(name)) return;
       if (name in TOP_HEADINGS) {

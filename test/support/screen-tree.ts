@@ -13,8 +13,6 @@ export interface ScreenNode {
   readyText: string | RegExp;
   /** For a route with a Back button: the path that Back opens after a cold deep link. */
   backPath?: RegExp;
-  /** True if it changes a server or the phone, which the demo never does. */
-  needsPairing?: boolean;
   children?: ScreenNode[];
 }
 

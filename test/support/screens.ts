@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { getAlertRows } from './inbox';
 import { getJobRow } from './job-navigation';
 import { getServerCard } from './navigation';
-import { createRouteNode, createSheetNode, createTabNode, filterScreens } from './screen-tree';
+import { createRouteNode, createSheetNode, createTabNode } from './screen-tree';
 import { getTaskRows, getWorkflowRunRows } from './workflow-screens';
 
 const FLEET_PATH = /^\/$/;
@@ -32,12 +32,11 @@ const FAILED_JOB = createRouteNode({
         createTabNode({ name: 'run-details', control: 'Details', readyText: 'Why did this run?' }),
       ],
     }),
-    createSheetNode({ name: 'pause', control: 'Pause', readyText: '30 days', needsPairing: true }),
+    createSheetNode({ name: 'pause', control: 'Pause', readyText: '30 days' }),
     createSheetNode({
       name: 'calendar',
       control: /^Add to calendar/,
       readyText: 'Calendar for schedules',
-      needsPairing: true,
     }),
     createSheetNode({ name: 'missed-run', control: /^Why didn’t/, readyText: /^Scheduled before/ }),
     createSheetNode({ name: 'max-runtime', control: /^Maximum runtime/, readyText: 'Minutes' }),
@@ -68,7 +67,7 @@ const WORKFLOW_RUN = createRouteNode({
     createRouteNode({
       name: 'task-log',
       control: (page) => getTaskRows(page, 'build'),
-      readyText: /^release · /,
+      readyText: 'image pushed',
       backPath: /\/workflow-run$/,
     }),
     createTabNode({ name: 'task-graph', control: 'Graph', readyText: 'smoke-test' }),
@@ -168,7 +167,6 @@ const SERVER_ADDRESS = createRouteNode({
   control: /^First address/,
   readyText: 'Add a header',
   backPath: /^\/servers\/.+\/settings$/,
-  needsPairing: true,
 });
 
 const SETTINGS = createTabNode({
@@ -176,23 +174,26 @@ const SETTINGS = createTabNode({
   control: 'Settings',
   readyText: 'On this phone',
   children: [
-    {
-      name: 'server-settings',
-      control: /^Production/,
-      readyText: 'Refresh every',
-      children: [SERVER_ADDRESS],
-    },
-    { name: 'readiness', control: /^Will I be woken/, readyText: 'Longest delay' },
-    { name: 'relay', control: /^Relay/, readyText: 'Relay address' },
-    { name: 'quiet-hours', control: /^Quiet hours/, readyText: 'Never quiet' },
-    { name: 'widgets', control: /^Widgets/, readyText: 'Servers to show' },
-    { name: 'paywall', control: /^Nightjar Pro/, readyText: 'Your plan', backPath: FLEET_PATH },
-  ].map((options) => createRouteNode({ backPath: SETTINGS_PATH, ...options })),
+    createSheetNode({
+      name: 'calendar-target',
+      control: /^Calendar/,
+      readyText: 'Remove all Nightjar events',
+    }),
+    ...[
+      {
+        name: 'server-settings',
+        control: /^Production/,
+        readyText: 'Refresh every',
+        children: [SERVER_ADDRESS],
+      },
+      { name: 'readiness', control: /^Will I be woken/, readyText: 'Longest delay' },
+      { name: 'relay', control: /^Relay/, readyText: 'Relay address' },
+      { name: 'quiet-hours', control: /^Quiet hours/, readyText: 'Never quiet' },
+      { name: 'widgets', control: /^Widgets/, readyText: 'Servers to show' },
+      { name: 'paywall', control: /^Nightjar Pro/, readyText: 'Your plan', backPath: FLEET_PATH },
+    ].map((options) => createRouteNode({ backPath: SETTINGS_PATH, ...options })),
+  ],
 });
 
-/** Each tree opens from Fleet, with the sample fleet paired as "Production". */
+/** Each tree opens from Fleet, in the demo or with the sample fleet paired as "Production". */
 export const SCREEN_TREES = [FLEET, SERVER, ALERTS, SETTINGS];
-
-export const DEMO_SCREEN_TREES = SCREEN_TREES.map((tree) =>
-  filterScreens(tree, (node) => !node.needsPairing),
-);

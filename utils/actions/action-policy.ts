@@ -1,5 +1,7 @@
 import type { Connection } from '@/types/connection';
 
+export const DEMO_DENIAL = 'The demo is read-only.';
+
 export type ActionScope = 'control' | 'approve';
 
 interface ActionConditions {
@@ -14,7 +16,7 @@ export function getPermissionDenial(
   conditions: ActionConditions,
 ): string | null {
   const { isDemo, isOverServerLimit, access } = conditions;
-  if (isDemo) return 'The demo is read-only.';
+  if (isDemo) return DEMO_DENIAL;
   if (isOverServerLimit) return 'Read-only without Pro. Restore Pro, or keep just one server.';
   if (scope === 'control' && access?.canControl === false) {
     return 'This access token cannot make changes: it lacks the “control” scope.';

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { ServerGuard } from '@/components/server/server-guard';
 import { AddressEditor } from '@/components/server-settings/address-editor';
@@ -6,11 +6,5 @@ import { AddressEditor } from '@/components/server-settings/address-editor';
 export default function ServerAddressRoute() {
   const params = useLocalSearchParams<{ slot?: string }>();
   const slot = params.slot === 'secondary' ? 'secondary' : 'primary';
-  return (
-    <ServerGuard>
-      {(server) =>
-        server.isDemo ? <Redirect href="/" /> : <AddressEditor server={server} slot={slot} />
-      }
-    </ServerGuard>
-  );
+  return <ServerGuard>{(server) => <AddressEditor server={server} slot={slot} />}</ServerGuard>;
 }

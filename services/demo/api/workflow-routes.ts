@@ -6,7 +6,7 @@ import { type DaemonRequest, defineGetRoute, readLimit, type Reply } from './rou
 import { createEtagHeader } from './wire';
 import { serializeWorkflow, serializeWorkflowRun, WORKFLOW_RUN_LIMIT } from './workflow-wire';
 import { createHexId } from '../model/noise';
-import { getTaskState, resolveTasks } from '../model/workflow';
+import { getTaskState, hasArchivedLog, resolveTasks } from '../model/workflow';
 
 const MAX_RUN_PAGE_SIZE = 500;
 
@@ -36,7 +36,7 @@ function getRun({ daemon, now }: DaemonRequest, name: string, runKey: string): R
   return { body: { ...wireRun, configurationRevision: createHexId(name) } };
 }
 
-/** Only a running task has a log. */
+/** As in stock cronstable, this route serves only a running task. */
 function getTaskLog(request: DaemonRequest, name: string, runKey: string, taskKey: string): Reply {
   const workflow = requireWorkflow(request.daemon, name);
   const run = requireWorkflowRun(workflow, runKey, request.now);
@@ -55,9 +55,25 @@ function getTaskLog(request: DaemonRequest, name: string, runKey: string, taskKe
   });
 }
 
+function getArchivedTaskLog(
+  request: DaemonRequest,
+  name: string,
+  runKey: string,
+  taskKey: string,
+): Reply {
+  const workflow = requireWorkflow(request.daemon, name);
+  const run = requireWorkflowRun(workflow, runKey, request.now);
+  const task = resolveTasks(workflow, run).find(({ key }) => key === taskKey);
+  if (!task || !hasArchivedLog(task, request.now)) return createSseReply(request, undefined);
+
+  const log = task.definition.createLog?.(task) ?? [];
+  return createSseReply(request, { endedAt: task.finishedAt, getLog: () => log });
+}
+
 export const WORKFLOW_ROUTES = [
   defineGetRoute('/dags', getWorkflows),
   defineGetRoute('/dags/:name/runs', getRuns),
   defineGetRoute('/dags/:name/runs/:runKey', getRun),
   defineGetRoute('/dags/:name/runs/:runKey/tasks/:taskKey/logs', getTaskLog),
+  defineGetRoute('/dags/:name/runs/:runKey/tasks/:taskKey/archived-log', getArchivedTaskLog),
 ];

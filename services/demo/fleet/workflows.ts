@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 
+import { DISK_FULL } from './failures';
 import { createBatchLog, createProgressLog } from './log-scripts';
 import type { LogScript, TaskScript, WorkflowScript } from '../simulation/scripts';
 
@@ -7,6 +8,7 @@ const GATE_ID = 'approve-production';
 
 const ROLLOUT_LOG = createProgressLog('Rolling out the new image', 'all replicas are ready');
 const WAREHOUSE_LOG = createBatchLog('rows', 'the warehouse');
+const EXPORT_LOG = createProgressLog('Checking tonight’s export', 'the export is complete');
 const EVENTS_LOG = createBatchLog('events', 'the event queue');
 
 function createTask(id: string, dependsOn: string[], seconds: number, log: LogScript): TaskScript {
@@ -47,13 +49,13 @@ export const NIGHTLY_ETL_WORKFLOW: WorkflowScript = {
   name: 'nightly-etl',
   cron: '0 2 * * *',
   tasks: [
-    { id: 'wait-for-export', type: 'sensor', durationMs: 20 * SECOND_MS },
+    { ...createTask('wait-for-export', [], 20, EXPORT_LOG), type: 'sensor' },
     createTask('extract-orders', ['wait-for-export'], 140, WAREHOUSE_LOG),
     createTask('extract-customers', ['wait-for-export'], 80, WAREHOUSE_LOG),
     {
       ...createTask('transform', ['extract-orders', 'extract-customers'], 260, WAREHOUSE_LOG),
       retries: 2,
-      outage: { from: -DAY_MS - HOUR_MS, to: 0 },
+      outage: { from: -DAY_MS - HOUR_MS, to: 0, failure: DISK_FULL },
     },
     createTask('load', ['transform'], 120, WAREHOUSE_LOG),
   ],

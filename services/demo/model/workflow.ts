@@ -103,6 +103,12 @@ export function getTaskState(task: TaskInstance, now: number) {
   return task.startedAt <= now ? 'running' : 'pending';
 }
 
+/** Only a scripted log outlives its task. */
+export function hasArchivedLog(task: TaskInstance, now: number): boolean {
+  const hasRun = task.finishedAt <= now && task.finalState !== 'upstream_failed';
+  return hasRun && task.definition.createLog !== undefined;
+}
+
 export function isAwaitingApproval(task: TaskInstance, now: number): boolean {
   return task.definition.type === 'approval' && getTaskState(task, now) === 'running';
 }

@@ -50,7 +50,7 @@ export interface JobScript extends JobDefinition {
 export interface TaskScript extends TaskDefinition {
   log?: LogScript;
   /** The task fails in runs created in the range. */
-  outage?: OffsetRange;
+  outage?: OffsetRange & { failure: FailureScript };
 }
 
 export interface WorkflowScript {

@@ -17,8 +17,12 @@ function simulateTask({ log, ...task }: TaskScript): TaskDefinition {
   if (!log) return task;
   return {
     ...task,
-    createLog: ({ key, startedAt, finishedAt }) =>
-      simulateLog(log, { seed: hashText(key), startedAt, durationMs: finishedAt - startedAt }),
+    createLog: ({ key, startedAt, finishedAt, exitCode }) =>
+      simulateLog(
+        log,
+        { seed: hashText(key), startedAt, durationMs: finishedAt - startedAt },
+        exitCode === 0 ? undefined : task.outage?.failure,
+      ),
   };
 }
 
@@ -30,7 +34,7 @@ function simulateOverrides(script: WorkflowScript, origin: number, createdAt: nu
       const noise = getNoise(hashText(key), createdAt / 1000);
       overrides[key] = {
         durationMs: durationMs && durationMs * (1 + DURATION_SPREAD * noise),
-        exitCode: isInRange(outage, createdAt - origin) ? 1 : 0,
+        exitCode: outage && isInRange(outage, createdAt - origin) ? outage.failure.exitCode : 0,
       };
     }
   }
