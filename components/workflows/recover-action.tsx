@@ -31,6 +31,7 @@ interface RecoverActionProps {
 export function RecoverAction({ server, run, groups }: RecoverActionProps) {
   const services = useServices();
   const denial = useActionDenial(server, 'control');
+  const previewDenial = server.isDemo ? null : denial;
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
   const start = useStartWorkflowRun(server.id, run.summary.workflowName, closeSheet);
@@ -51,10 +52,10 @@ export function RecoverAction({ server, run, groups }: RecoverActionProps) {
       <Button
         label="Retry failed tasks"
         icon="refresh"
-        isDisabled={denial !== null}
+        isDisabled={previewDenial !== null}
         onPress={openPreview}
       />
-      <DenialNote denial={denial} />
+      <DenialNote denial={previewDenial} />
       <Sheet isOpen={isOpen} title="Recover this run" onClose={closeSheet}>
         {preview.isPending && <LoadingState label="Checking what would run…" />}
         {preview.error && (

@@ -1,14 +1,10 @@
-import { createHash } from 'node:crypto';
-
 import { requireWorkflow, requireWorkflowRun } from '@/services/demo/api/lookup';
+import { planRecovery } from '@/services/demo/api/recovery-plan';
 import { HttpError, type Reply } from '@/services/demo/api/router';
-import { createHexId } from '@/services/demo/model/noise';
-import { getRunState, resolveTasks, type WorkflowRunRecord } from '@/services/demo/model/workflow';
-import { partition, pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import { verifyDecision } from './decision-signature';
-import type { FakeRequest, FakeRoute, FakeWorkflow } from './state';
+import type { FakeRequest, FakeRoute } from './state';
 import { beginWorkflowRun, recordDecision } from './workflow-runs';
 
 const decisionSchema = z.object({
@@ -33,35 +29,6 @@ function decideGate(request: FakeRequest, workflowName: string, runKey: string, 
   verifyDecision(request, gate, decision);
   recordDecision(request.daemon, gate, decision, by);
   return { body: { ok: true, state: decision === 'approve' ? 'success' : 'failed' } };
-}
-
-function planRecovery(workflow: FakeWorkflow, source: WorkflowRunRecord, now: number) {
-  const tasks = resolveTasks(workflow, source);
-  if (getRunState(tasks, now) !== 'failed') throw new HttpError(409, 'the run has not failed');
-
-  const [reusedTasks, repeatedTasks] = partition(tasks, (task) => task.finalState === 'success');
-  const overrides = Object.fromEntries([
-    ...repeatedTasks.map((task) => [task.key, { exitCode: 0 }]),
-    ...reusedTasks.map((task) => [
-      task.key,
-      { ...pick(task, ['startedAt', 'finishedAt', 'approval']), reusedFrom: source.runKey },
-    ]),
-  ]);
-  const plan = {
-    sourceRunKey: source.runKey,
-    sourceRunId: source.runId,
-    mode: 'failed',
-    requestedTasks: [],
-    tasks: repeatedTasks.map((task) => task.key).sort(),
-    preserved: reusedTasks.map((task) => task.key).sort(),
-    resetMappings: [],
-    artifacts: [],
-    configurationRevision: createHexId(workflow.name),
-    sourceConfigurationRevision: createHexId(workflow.name),
-    configurationChanged: false,
-    planToken: createHash('sha256').update(source.runId).digest('hex'),
-  };
-  return { plan, overrides };
 }
 
 /** The tasks that a recovery repeats succeed. Confirming a plan twice creates one run. */

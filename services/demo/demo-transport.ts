@@ -3,6 +3,7 @@ import type { SocketListeners, Transport, TransportRequest } from '@/services/tr
 
 import { acceptLogSocket } from './api/log-routes';
 import { READ_ROUTES } from './api/read-routes';
+import { RECOVERY_PREVIEW_ROUTE } from './api/recovery-plan';
 import {
   createErrorReply,
   type DaemonRequest,
@@ -14,7 +15,11 @@ import {
 } from './api/router';
 import { findDemoDaemon } from './demo-fleet';
 
-const ROUTES = [...READ_ROUTES, defineGetRoute('/push/devices', () => ({ body: { devices: [] } }))];
+const ROUTES = [
+  ...READ_ROUTES,
+  RECOVERY_PREVIEW_ROUTE,
+  defineGetRoute('/push/devices', () => ({ body: { devices: [] } })),
+];
 
 function parseRequest({ url, method, headers, signal }: TransportRequest): DaemonRequest {
   const { origin, pathname: path, searchParams: query } = new URL(url);
@@ -24,9 +29,13 @@ function parseRequest({ url, method, headers, signal }: TransportRequest): Daemo
   return { daemon, method, path, query, headers, credential, signal, now: daemon.getTime() };
 }
 
-function handleRequest(request: DaemonRequest): Reply {
+function isReadOnly({ method, body }: TransportRequest): boolean {
+  return method === 'GET' || (body !== undefined && JSON.parse(body).dryRun === true);
+}
+
+function handleRequest(request: DaemonRequest, isAllowed: boolean): Reply {
   try {
-    if (request.method !== 'GET') throw new HttpError(403, 'the demo has only the view scope');
+    if (!isAllowed) throw new HttpError(403, 'the demo has only the view scope');
     const { route, parameters } = findRoute(ROUTES, request);
     return route.handle(request, ...parameters);
   } catch (error) {
@@ -51,7 +60,7 @@ async function serveSocket(request: TransportRequest, listeners: SocketListeners
 export const demoTransport: Transport = {
   async sendRequest(transportRequest) {
     const request = parseRequest(transportRequest);
-    return encodeReply(handleRequest(request), request);
+    return encodeReply(handleRequest(request, isReadOnly(transportRequest)), request);
   },
 
   openSocket(target, listeners) {

@@ -74,6 +74,19 @@ const WORKFLOW_RUN = createRouteNode({
   ],
 });
 
+const FAILED_WORKFLOW_RUN = createRouteNode({
+  name: 'failed-workflow',
+  control: (page) => getWorkflowRunRows(page, 'Failed'),
+  readyText: 'Retry failed tasks',
+  children: [
+    createSheetNode({
+      name: 'recovery',
+      control: 'Retry failed tasks',
+      readyText: 'Start recovery',
+    }),
+  ],
+});
+
 const WORKFLOW_PICKER = createRouteNode({
   name: 'workflow-picker',
   control: 'New run',
@@ -105,7 +118,7 @@ const SEGMENTS = [
     name: 'workflows',
     control: 'Workflows',
     readyText: 'Needs approval',
-    children: [WORKFLOW_RUN, WORKFLOW_PICKER],
+    children: [WORKFLOW_RUN, FAILED_WORKFLOW_RUN, WORKFLOW_PICKER],
   }),
   createTabNode({ name: 'nodes', control: 'Nodes', readyText: /^Heartbeat/, children: [NODE] }),
   createTabNode({

@@ -3,6 +3,7 @@ import { fetchAccess } from '@/services/daemon/access';
 import { fetchCluster } from '@/services/daemon/cluster';
 import { fetchJobs } from '@/services/daemon/jobs';
 import { fetchRunLedger, fetchRuns } from '@/services/daemon/runs';
+import { fetchRecoveryPlan, sendRecovery } from '@/services/daemon/workflow-actions';
 import { fetchWorkflowRun } from '@/services/daemon/workflow-run';
 import { fetchWorkflowRuns } from '@/services/daemon/workflows';
 import { resetDemoFleet } from '@/services/demo/demo-fleet';
@@ -153,6 +154,18 @@ test('a log socket delivers each line once, as the clock reaches it', async () =
 test('writes are refused', async () => {
   expect(await fetchAccess(production)).toMatchObject({ canControl: false, canApprove: false });
   await expect(production.sendJson('POST', '/jobs/purge-cdn/start')).rejects.toMatchObject({
+    problem: { kind: 'scope_missing' },
+  });
+});
+
+test('a recovery is previewed, but not started', async () => {
+  const runs = await fetchWorkflowRuns(analytics, 'nightly-etl');
+  const failedRun = runs.find((run) => run.state === 'failed');
+
+  const plan = await fetchRecoveryPlan(analytics, failedRun);
+
+  expect(plan.rerunTaskKeys).toEqual(['load', 'transform']);
+  await expect(sendRecovery(analytics, failedRun, plan)).rejects.toMatchObject({
     problem: { kind: 'scope_missing' },
   });
 });
