@@ -37,7 +37,7 @@ function RepairButton({ server, problem }: { server: Server; problem: Connection
   const route = isSecondaryPin
     ? getAddressRoute(server.id, 'secondary')
     : getRepairingRoute(server.id);
-  return <Button label="Re-pair" onPress={() => router.push(route)} />;
+  return <Button isInBar label="Re-pair" onPress={() => router.push(route)} />;
 }
 
 function RetryButton({ serverId }: { serverId: string }) {
@@ -47,7 +47,13 @@ function RetryButton({ serverId }: { serverId: string }) {
     return pollServer(services, serverId);
   });
   return (
-    <Button label="Retry" variant="secondary" isLoading={retry.isPending} onPress={retry.run} />
+    <Button
+      isInBar
+      label="Retry"
+      variant="secondary"
+      isLoading={retry.isPending}
+      onPress={retry.run}
+    />
   );
 }
 

@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import type { StatusAppearance } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
 import { STALL_TIMEOUT_MS } from '@/constants/log-limits';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import type { LogStatus } from '@/sync/logs/log-session';
 import { formatDuration } from '@/utils/format';
 
@@ -42,6 +43,7 @@ export function LogStatusBar({ status }: { status: LogViewerStatus | 'paused' })
         aria-live="polite"
         variant="footnoteStrong"
         color={tone}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         className="flex-1"
       >
         {label}
@@ -51,6 +53,7 @@ export function LogStatusBar({ status }: { status: LogViewerStatus | 'paused' })
           aria-hidden
           variant="footnote"
           color="muted"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           className="border-l-[3px] border-danger pl-1.5"
         >
           stderr

@@ -105,6 +105,7 @@ export function LogViewer({ log, status, hasFailed, fetchOlderLines }: LogViewer
       </View>
       <View className="flex-row items-center gap-1 pl-2">
         <Button
+          isInBar
           label="First error"
           icon="locate"
           variant={hasFailed ? 'primary' : 'secondary'}

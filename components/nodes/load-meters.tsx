@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { MeterBar } from '@/components/ui/meter-bar';
 import { Text } from '@/components/ui/text';
 import type { ColorToken } from '@/constants/theme';
+import { useIsLayoutStacked } from '@/hooks/use-is-layout-stacked';
 import type { NodeLoad } from '@/types/cluster';
 import { formatBytes, formatCount } from '@/utils/format';
 
@@ -17,9 +18,10 @@ interface LoadMeterProps {
 }
 
 function LoadMeter({ label, percent, detail, color, isStale }: LoadMeterProps) {
+  const isStacked = useIsLayoutStacked();
   const currentColor = percent >= HIGH_LOAD_PERCENT ? 'warning' : color;
   return (
-    <View className="flex-1 gap-1">
+    <View className={isStacked ? 'gap-1' : 'flex-1 gap-1'}>
       <View className="flex-row items-baseline justify-between">
         <Text variant="footnote" color="muted" numberOfLines={1} className="shrink">
           {label}
@@ -44,6 +46,7 @@ function describeMemory({ memoryUsedBytes, memoryTotalBytes }: NodeLoad): string
 }
 
 export function LoadMeters({ load, isStale }: { load: NodeLoad | null; isStale: boolean }) {
+  const isStacked = useIsLayoutStacked();
   // The daemon drops a lost peer's load after a few gossip rounds.
   if (load === null && isStale) return null;
   if (load === null) {
@@ -55,7 +58,7 @@ export function LoadMeters({ load, isStale }: { load: NodeLoad | null; isStale: 
   }
   const coreText = load.cpuCount === null ? null : formatCount(load.cpuCount, 'core');
   return (
-    <View className="flex-row gap-4">
+    <View className={isStacked ? 'gap-3' : 'flex-row gap-4'}>
       <LoadMeter
         label="CPU"
         percent={load.cpuPercent}

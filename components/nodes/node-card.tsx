@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { View } from 'react-native';
 
+import { BadgedRow } from '@/components/ui/badged-row';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { RelativeTime, ToggleableTime } from '@/components/ui/relative-time';
@@ -77,7 +78,9 @@ export function NodeCard(props: NodeCardProps) {
   return (
     <Card testID="node-card" className="gap-3" onPress={onPress}>
       <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+        <BadgedRow
+          badge={<StatusBadge {...STATUS_APPEARANCES[getNodeStatus(node, isInContact)]} />}
+        >
           <Text variant="label" numberOfLines={2}>
             {getNodeName(node)}
           </Text>
@@ -86,8 +89,7 @@ export function NodeCard(props: NodeCardProps) {
               {role}
             </Text>
           )}
-        </View>
-        <StatusBadge {...STATUS_APPEARANCES[getNodeStatus(node, isInContact)]} />
+        </BadgedRow>
         {onPress && <Icon name="chevron-forward" size={16} color="muted" />}
       </View>
       {node.state === 'never_seen' ? (

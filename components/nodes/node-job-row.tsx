@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
+import { BadgedRow } from '@/components/ui/badged-row';
 import { Card } from '@/components/ui/card';
 import { RelativeTime } from '@/components/ui/relative-time';
 import { JOB_STATUS_APPEARANCES } from '@/components/ui/status-appearances';
@@ -30,7 +30,7 @@ export function NodeJobRow({
       className="mb-2 flex-row items-center gap-2 py-3"
       onPress={() => router.push(getJobRoute(serverId, name))}
     >
-      <View className="flex-1">
+      <BadgedRow badge={hasKnownStatus && <StatusBadge {...JOB_STATUS_APPEARANCES[status]} />}>
         <Text variant="label" numberOfLines={2}>
           {name}
         </Text>
@@ -45,8 +45,7 @@ export function NodeJobRow({
             No finished run on this node
           </Text>
         )}
-      </View>
-      {hasKnownStatus && <StatusBadge {...JOB_STATUS_APPEARANCES[status]} />}
+      </BadgedRow>
     </Card>
   );
 }

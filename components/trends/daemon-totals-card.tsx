@@ -39,7 +39,7 @@ export function DaemonTotalsCard({ totals, dayCount }: DaemonTotalsCardProps) {
       <Text variant="label">{`Server’s totals for ${dayCount} days`}</Text>
       <View className="flex-row flex-wrap gap-y-3">
         {listMetrics(windowTotals).map(({ label, text }) => (
-          <View key={label} accessible className="min-w-[33%] pr-2">
+          <View key={label} accessible className="min-w-[33%] pr-3">
             <Text variant="footnote" color="muted">
               {label}
             </Text>

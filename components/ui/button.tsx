@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { ActivityIndicator, Pressable } from 'react-native';
 
-import { COLORS, type ColorToken } from '@/constants/theme';
+import { COLORS, type ColorToken, MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -20,6 +20,8 @@ interface ButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Limits the font scale, for a button that shares a bar with other controls. */
+  isInBar?: boolean;
   /** Replaces `label` for screen readers, to tell repeated buttons apart. */
   accessibilityLabel?: string;
   className?: string;
@@ -32,6 +34,7 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
+  isInBar = false,
   accessibilityLabel,
   className = '',
 }: ButtonProps) {
@@ -49,11 +52,16 @@ export function Button({
         void impactAsync(ImpactFeedbackStyle.Light);
         onPress();
       }}
-      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-lg px-4 py-2 active:opacity-70 ${surfaceClass} ${className}`}
+      className={`min-h-11 max-w-full flex-row items-center justify-center gap-2 rounded-lg px-4 py-2 active:opacity-70 ${surfaceClass} ${className}`}
     >
       {isLoading && <ActivityIndicator aria-hidden size="small" color={COLORS[color]} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
-      <Text variant="label" color={color} className="shrink text-center">
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={isInBar ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, View } from 'react-native';
 
 import type { ColorToken } from '@/constants/theme';
+import { useIsLayoutStacked } from '@/hooks/use-is-layout-stacked';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -22,7 +23,7 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   subtitle?: string;
   icon?: IconName;
   iconColor?: ColorToken;
-  /** A short value at the end of the row. */
+  /** A short value at the end of the row, or below the subtitle with large text. */
   value?: string;
   /** Replaces the chevron. It must not be a control if the row has `onPress`. */
   trailing?: ReactNode;
@@ -41,6 +42,7 @@ export function ListRow({
   isDisabled,
   ...pressableProps
 }: ListRowProps) {
+  const isStacked = useIsLayoutStacked();
   const content = (
     <>
       {icon && <Icon name={icon} color={iconColor} />}
@@ -53,8 +55,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && isStacked && <Text color="muted">{value}</Text>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isStacked && (
         <Text color="muted" className="max-w-[60%] text-right">
           {value}
         </Text>

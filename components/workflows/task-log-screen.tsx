@@ -8,6 +8,7 @@ import { navigateBack, Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import { useWorkflowRun } from '@/hooks/use-workflow-run';
 import type { Server } from '@/types/server';
 import type { GateReference, Workflow, WorkflowTask } from '@/types/workflow';
@@ -36,9 +37,19 @@ function TaskSummary({ serverId, task, workflow }: TaskSummaryProps) {
         <StatusBadge {...appearance} />
         <TaskTiming serverId={serverId} task={task} definition={definition} />
       </View>
-      {outcome !== appearance.label && <Text numberOfLines={3}>{outcome}</Text>}
+      {outcome !== appearance.label && (
+        <Text numberOfLines={3} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {outcome}
+        </Text>
+      )}
       {task.mapItem !== null && (
-        <Text selectable variant="code" color="muted" numberOfLines={2}>
+        <Text
+          selectable
+          variant="code"
+          color="muted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {task.mapItem}
         </Text>
       )}

@@ -64,6 +64,7 @@ export function WorkflowRunList({ server }: { server: Server }) {
                   onChangeText={setSearchText}
                 />
                 <Button
+                  isInBar
                   label="New run"
                   icon="play"
                   variant="secondary"
