@@ -36,7 +36,8 @@ jest.mock('expo-linking', () => ({
 const SERVER_ID = 'demo-production';
 const SERVER_PATH = '/servers/[serverId]';
 const pairedServer = buildServer();
-const pairingPayload = { v: 1, name: 'Home', url: 'http://192.168.1.2:8080', token: 'secret' };
+// Any other address would be a second server, and open the Paywall.
+const pairingPayload = { v: 1, name: 'Home', url: pairedServer.baseUrl, token: 'secret' };
 const PAIRING_FRAGMENT = Buffer.from(JSON.stringify(pairingPayload)).toString('base64url');
 
 const findAlert = (type) => getAllAlerts().find((alert) => alert.type === type);
