@@ -98,8 +98,6 @@ export interface WorkflowTask {
   mapItem: string | null;
   /** True if a recovery copied the result from its source run. */
   isReused: boolean;
-  /** True if the daemon still serves the finished task's log, which stock cronstable does not. */
-  hasArchivedLog: boolean;
   verdict: GateVerdict | null;
 }
 

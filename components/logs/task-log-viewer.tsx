@@ -38,6 +38,7 @@ interface TaskLogViewerProps {
   runId?: string | null;
   /** A push does not name the instance of a mapped task, so its lines are shown only on failed ones. */
   hasFailed?: boolean;
+  /** True if the finished task's log is still served, which only the demo does. */
   hasArchivedLog: boolean;
 }
 

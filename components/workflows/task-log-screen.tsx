@@ -82,7 +82,7 @@ export function TaskLogScreen({ server, reference }: { server: Server; reference
             runId={run.runId}
             isRunning={task.state === 'running' || task.state === 'retrying'}
             hasFailed={task.failure !== null}
-            hasArchivedLog={task.hasArchivedLog}
+            hasArchivedLog={server.isDemo && task.endedAt !== null}
           />
         </>
       ) : (

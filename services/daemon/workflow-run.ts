@@ -51,7 +51,6 @@ const taskSchema = z.object({
   mapIndex: orNull(z.number()),
   mapItem: z.unknown().optional(),
   reusedFrom: orNull(z.string()),
-  hasArchivedLog: z.boolean().catch(false),
   awaitingApproval: orNull(z.boolean()),
   approval: orNull(
     z.object({
@@ -128,7 +127,6 @@ function mapTask(key: string, task: WireTask): WorkflowTask {
     mapIndex: task.mapIndex,
     mapItem: task.mapIndex === null ? null : formatMapItem(task.mapItem),
     isReused: task.reusedFrom !== null,
-    hasArchivedLog: task.hasArchivedLog,
     verdict: mapVerdict(task),
   };
 }

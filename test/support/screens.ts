@@ -67,7 +67,7 @@ const WORKFLOW_RUN = createRouteNode({
     createRouteNode({
       name: 'task-log',
       control: (page) => getTaskRows(page, 'build'),
-      readyText: 'image pushed',
+      readyText: /^release · /,
       backPath: /\/workflow-run$/,
     }),
     createTabNode({ name: 'task-graph', control: 'Graph', readyText: 'smoke-test' }),

@@ -7,7 +7,6 @@ import { createHexId } from '../model/noise';
 import {
   getRunState,
   getTaskState,
-  hasArchivedLog,
   isAwaitingApproval,
   resolveTasks,
   type TaskInstance,
@@ -59,7 +58,6 @@ function serializeTask(task: TaskInstance, run: WorkflowRunRecord, host: string,
     mapIndex,
     mapItem: mapIndex === null ? undefined : definition.mapItems?.[mapIndex],
     reusedFrom: task.reusedFrom,
-    hasArchivedLog: hasArchivedLog(task, now) || undefined,
     ...(isGate && hasStarted && serializeGate(task, now)),
   };
 }
