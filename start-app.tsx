@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { createQueryClient } from '@/contexts/query-client';
@@ -9,6 +10,7 @@ import { AppRoot } from './app-root';
 
 /** Starts the background work and registers the root component. `overlay` renders above the app. */
 export function startApp(services: AppServices, overlay?: ReactNode): void {
+  void preventAutoHideAsync();
   const queryClient = createQueryClient(services.lifecycle);
   startSync(services);
   registerRootComponent(() => (

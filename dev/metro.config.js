@@ -3,13 +3,15 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-const rootDirectory = path.dirname(__dirname);
+const getTransformOptions = require('../metro-transform-options');
 
-module.exports = withNativeWind(
-  { ...getDefaultConfig(__dirname), watchFolders: [rootDirectory] },
-  {
-    input: path.join(rootDirectory, 'global.css'),
-    configPath: path.join(rootDirectory, 'tailwind.config.js'),
-    disableTypeScriptGeneration: true,
-  },
-);
+const rootDirectory = path.dirname(__dirname);
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [rootDirectory];
+config.transformer.getTransformOptions = getTransformOptions;
+
+module.exports = withNativeWind(config, {
+  input: path.join(rootDirectory, 'global.css'),
+  configPath: path.join(rootDirectory, 'tailwind.config.js'),
+  disableTypeScriptGeneration: true,
+});

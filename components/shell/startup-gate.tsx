@@ -3,7 +3,7 @@ import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400R
 import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { useFonts } from 'expo-font';
-import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { hideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
@@ -18,9 +18,7 @@ const FONTS = {
   ...Ionicons.font,
 };
 
-void preventAutoHideAsync();
-
-/** Keeps the splash screen visible until the fonts and the stores have loaded. */
+/** Hides the splash screen once the fonts and the stores have loaded. */
 export function StartupGate({ children }: { children: ReactNode }) {
   const services = useServices();
   const loadState = useStorageStatusStore((state) => state.loadState);
