@@ -5,7 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -34,7 +34,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
+function SheetModal({ isOpen, title, onClose, children }: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
 
@@ -93,4 +93,11 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** Mounts the modal when it first opens, and keeps it mounted for its closing animation. */
+export function Sheet(props: SheetProps) {
+  const [hasOpened, setHasOpened] = useState(props.isOpen);
+  if (props.isOpen && !hasOpened) setHasOpened(true);
+  return hasOpened && <SheetModal {...props} />;
 }

@@ -1,5 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { cssInterop } from 'nativewind';
 import { type ReactNode, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
@@ -7,9 +5,8 @@ import { COLORS, MAX_FONT_SCALE } from '@/constants/theme';
 
 import { FieldMessage } from './field-message';
 import { Icon, type IconName } from './icon';
+import { SheetTextInput } from './sheet-text-input';
 import { Text } from './text';
-
-cssInterop(BottomSheetTextInput, { className: 'style' });
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -40,7 +37,7 @@ export function TextField({
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   // BottomSheetTextInput calls a TextInput.State method that react-native-web lacks.
-  const Input = isInSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+  const Input = isInSheet && Platform.OS !== 'web' ? SheetTextInput : TextInput;
   const focusBorderClass = isFocused ? 'border-link' : 'border-control';
 
   return (
