@@ -3,16 +3,20 @@ import { range } from 'es-toolkit';
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 import type { Job } from '@/types/job';
 
-import { readCron } from '../cron';
+import { type CronSchedule, readCron } from '../cron';
 import { getLastRunTime, type JobWatch, recordAnnouncedFire } from './job-watch';
 import { listFireTimes } from '../cron/fires';
-import { getPrediction } from '../schedule/prediction';
+import { getPrediction, type Prediction } from '../schedule/prediction';
 
 /** Every quarter hour from UTC−12 to UTC+14. */
 const POSSIBLE_OFFSETS_MS = range(-12 * HOUR_MS, 14 * HOUR_MS + 1, 15 * MINUTE_MS);
 
 /** A watch changes identity with its job's schedule and running state, so it is a valid key. */
 const predictedFiresCache = new WeakMap<JobWatch, { after: number; fires: number[] | null }>();
+const latestFiresBySchedule = new WeakMap<
+  CronSchedule,
+  { zone: string; after: number; fires: number[] }
+>();
 
 /** Returns the times by which the next two fires have passed, whatever the job's zone is. */
 function listLatestPossibleFires(job: Job, after: number): number[] {
@@ -29,9 +33,20 @@ function listLatestPossibleFires(job: Job, after: number): number[] {
   return latestFires;
 }
 
+/** Jobs that share a schedule usually last ran before the same fire, and so share the result. */
+function listNextTwoFires({ schedule, zone }: Prediction, after: number): number[] {
+  const latest = latestFiresBySchedule.get(schedule);
+  if (latest?.zone === zone && latest.after <= after && after < (latest.fires[0] ?? Infinity)) {
+    return latest.fires;
+  }
+  const fires = listFireTimes(schedule, zone, { after, limit: 2 });
+  latestFiresBySchedule.set(schedule, { zone, after, fires });
+  return fires;
+}
+
 function predictFires(job: Job, after: number): number[] | null {
   const prediction = getPrediction(job);
-  if (prediction) return listFireTimes(prediction.schedule, prediction.zone, { after, limit: 2 });
+  if (prediction) return listNextTwoFires(prediction, after);
   // The daemon announces no next run for a running job, yet a hung one must still go stale.
   return job.isRunning ? listLatestPossibleFires(job, after) : null;
 }
