@@ -1,9 +1,8 @@
-import { uniqBy } from 'es-toolkit';
-
 import { getAlerts } from '@/store/alerts-store';
 import { getJobs } from '@/store/jobs-store';
 import { getKeptLogs, selectJobLogs } from '@/store/kept-logs-store';
 import { locateRun } from '@/store/run-location';
+import type { RunFailedAlert } from '@/types/alert';
 import type { Run } from '@/types/run';
 import { isFailedState } from '@/utils/runs/run-state';
 
@@ -17,13 +16,19 @@ export interface CaptureTarget {
 }
 
 /** The daemon serves only a job's latest log, so only its latest failure is worth a request. */
-function listFailureTargets(serverId: string): CaptureTarget[] {
+function listLatestFailures(serverId: string): RunFailedAlert[] {
   const alerts = getAlerts(serverId).filter((alert) => alert.type === 'run_failed');
-  const latestAlerts = uniqBy(
-    alerts.sort((first, second) => second.occurredAt - first.occurredAt),
-    ({ jobName, run }) => run.logSocketPath ?? `${run.peerName}:${jobName}`,
-  );
-  return latestAlerts.slice(0, MAX_CAPTURED_JOBS).flatMap(({ jobName, run }) => {
+  const alertsByLogKey = new Map<string, RunFailedAlert>();
+  for (const alert of alerts.sort((first, second) => second.occurredAt - first.occurredAt)) {
+    const logKey = alert.run.logSocketPath ?? `${alert.run.peerName}:${alert.jobName}`;
+    if (!alertsByLogKey.has(logKey)) alertsByLogKey.set(logKey, alert);
+    if (alertsByLogKey.size === MAX_CAPTURED_JOBS) break;
+  }
+  return [...alertsByLogKey.values()];
+}
+
+function listFailureTargets(serverId: string): CaptureTarget[] {
+  return listLatestFailures(serverId).flatMap(({ jobName, run }) => {
     const location = locateRun(serverId, run);
     return location ? { ...location, jobName } : [];
   });

@@ -24,9 +24,17 @@ export function getTailDurations(job: Job): (number | null)[] {
   return job.recentRuns.slice(-TAIL_LENGTH).map((run) => run.durationMs);
 }
 
+function hasSameTail(job: Job, { tailDurations }: RunCursor): boolean {
+  const durations = getTailDurations(job);
+  return (
+    durations.length === tailDurations.length &&
+    durations.every((duration, index) => duration === tailDurations[index])
+  );
+}
+
 export function hasNewRuns(job: Job, cursor: RunCursor): boolean {
   const hasSameLastRun = (job.lastRun?.endedAt ?? null) === cursor.lastEndedAt;
-  return !hasSameLastRun || getTailDurations(job).join() !== cursor.tailDurations.join();
+  return !hasSameLastRun || !hasSameTail(job, cursor);
 }
 
 /** Returns the index after the cursor's position in `job.recentRuns`, or null if it is not there. */
