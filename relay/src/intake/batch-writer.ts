@@ -1,7 +1,8 @@
 import { applyCommit, createStateCache } from './state-cache';
 import type { RelayContext } from '../context';
 import { trimBacklog } from '../database/backlog';
-import { lockIntakeStates, writeCommits } from '../database/intake-states';
+import { writeCommits } from '../database/commits';
+import { lockIntakeStates } from '../database/intake-states';
 import { type Queryable, runTransaction } from '../database/pool';
 import {
   type DeviceCommit,
