@@ -14,14 +14,14 @@ beforeEach(async () => {
   device = await registerDevice(relay);
 });
 
-function postLargestAlerts(count: number) {
+function postLargestAlerts(count: number, instance = relay) {
   return runTasks(count, 32, () =>
-    postAlert(relay, device.handle, { ciphertext: randomBytes(2850).toString('base64') }),
+    postAlert(instance, device.handle, { ciphertext: randomBytes(2850).toString('base64') }),
   );
 }
 
-async function openStalledSocket() {
-  const socket = await device.connect({ isAcking: false });
+async function openStalledSocket(instance = relay) {
+  const socket = await openSocket(instance, device.credential, { isAcking: false });
   socket.webSocket.pause();
   return socket;
 }
@@ -57,10 +57,19 @@ test('the backlog of a stalled client stops at 2,000 alerts', async () => {
   expect(rows).toHaveLength(2000);
 });
 
+test('a relay with a 48 MB heap accepts 57 MB of alerts for a stalled client', async () => {
+  const instance = await relay.addInstance({ NODE_OPTIONS: '--max-old-space-size=48' });
+  const stalledSocket = await openStalledSocket(instance);
+
+  const posts = await postLargestAlerts(15_000, instance);
+  stalledSocket.webSocket.terminate();
+
+  expect(posts.filter(({ status }) => status !== 202)).toEqual([]);
+}, 300_000);
+
 test('a client that acks over HTTPS but never reads its socket is disconnected', async () => {
   const instance = await relay.addInstance();
-  const stalledSocket = await openSocket(instance, device.credential, { isAcking: false });
-  stalledSocket.webSocket.pause();
+  const stalledSocket = await openStalledSocket(instance);
   const countOpenSockets = () => readMetric(instance, 'nightjar_relay_open_sockets');
 
   // Each round sends 0.4 MB. The kernel's socket buffers take the first few MB.
