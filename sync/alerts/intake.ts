@@ -23,7 +23,10 @@ export const DELAYED_ALERT_AGE_MS = 10 * MINUTE_MS;
 /** Indexes the stored alerts that can match `events`, on every saved node of the cluster. */
 function indexAlertsBySubject(serverIds: string[], events: readonly AlertEvent[]) {
   const alertsBySubject = new Map(events.map((event) => [getSubjectKey(event), [] as Alert[]]));
-  const earliestMatchAt = Math.min(...events.map(getEarliestMatchTime));
+  // A scan can report more events than a function call accepts as arguments.
+  const earliestMatchAt = events
+    .map(getEarliestMatchTime)
+    .reduce((earliestTime, time) => Math.min(earliestTime, time));
   for (const alert of serverIds.flatMap(getAlerts)) {
     // A flapping job can have thousands of older failures.
     if (alert.type === 'run_failed' && alert.occurredAt < earliestMatchAt) continue;
