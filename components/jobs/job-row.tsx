@@ -26,9 +26,12 @@ function describeRecentRuns(runs: RunSummary[]): string | undefined {
 interface JobRowProps {
   serverId: string;
   entry: BoardEntry;
+  /** Puts the status below the name. */
+  isStacked: boolean;
 }
 
-export const JobRow = memo(function JobRow({ serverId, entry: { job, tags } }: JobRowProps) {
+export const JobRow = memo(function JobRow({ serverId, entry, isStacked }: JobRowProps) {
+  const { job, tags } = entry;
   const isCached = useIsDataCached();
   const stateText = useClockValue((now) => describeJobState(job, now, isCached), serverId);
   const timingText = useClockValue((now) => describeJobTiming(job, now, isCached), serverId);
@@ -43,8 +46,8 @@ export const JobRow = memo(function JobRow({ serverId, entry: { job, tags } }: J
       onPress={() => router.push(getJobRoute(serverId, job.name))}
       className="mx-4 mb-2 gap-1 rounded-xl bg-card px-4 py-3 active:opacity-70"
     >
-      <View className="flex-row items-center gap-2">
-        <Text variant="label" numberOfLines={2} className="flex-1">
+      <View className={isStacked ? 'items-start gap-1' : 'flex-row items-center gap-2'}>
+        <Text variant="label" numberOfLines={2} className={isStacked ? 'w-full' : 'flex-1'}>
           {job.name}
         </Text>
         <StatusBadge {...appearance} />

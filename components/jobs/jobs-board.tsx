@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { JOB_STATUS_APPEARANCES } from '@/components/ui/status-appearances';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/contexts/services-context';
+import { useIsLayoutStacked } from '@/hooks/use-is-layout-stacked';
 import { useUserTags } from '@/store/job-tags-store';
 import { useJobs } from '@/store/jobs-store';
 import { pollServer } from '@/sync/polling/poll-server';
@@ -30,8 +31,10 @@ import { JobRow } from './job-row';
 
 /** Anchoring to the first visible row would hide a job that fails and moves above it. */
 const NO_SCROLL_ANCHOR = { disabled: true };
-/** About two rows. Every search key renders the off-screen rows too. */
+/** About two rows. */
 const DRAW_DISTANCE = 180;
+/** Rows have similar heights, so one leaves the screen for each that enters it. */
+const MAX_RECYCLED_ROW_COUNT = 1;
 
 function listFilterLabels({ statuses, tags }: JobFilters): string[] {
   const statusLabels = statuses.map((status) => JOB_STATUS_APPEARANCES[status].label);
@@ -44,6 +47,8 @@ export function JobsBoard({ server }: { server: Server }) {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const isStacked = useIsLayoutStacked();
 
   const jobs = useJobs(server.id);
   const userTags = useUserTags(server.id);
@@ -71,6 +76,8 @@ export function JobsBoard({ server }: { server: Server }) {
           className="flex-1"
           value={query}
           onChangeText={setQuery}
+          onFocus={() => setIsSearchFocused(true)}
+          onBlur={() => setIsSearchFocused(false)}
         />
         <IconOnlyButton
           icon="options-outline"
@@ -85,7 +92,9 @@ export function JobsBoard({ server }: { server: Server }) {
           testID="jobs-list"
           data={matches}
           keyExtractor={({ job }) => job.name}
-          renderItem={({ item }) => <JobRow serverId={server.id} entry={item} />}
+          renderItem={({ item }) => (
+            <JobRow serverId={server.id} entry={item} isStacked={isStacked} />
+          )}
           ListHeaderComponent={
             <View className="gap-2 px-4 py-1.5">
               <ConnectionBanner server={server} />
@@ -101,7 +110,9 @@ export function JobsBoard({ server }: { server: Server }) {
           }
           refreshControl={<PullToRefresh onRefresh={() => pollServer(services, server.id)} />}
           maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-          drawDistance={DRAW_DISTANCE}
+          // A key renders every mounted row. A drag dismisses the keyboard and restores the distance.
+          drawDistance={isSearchFocused ? 0 : DRAW_DISTANCE}
+          maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
           indicatorStyle="white"
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
