@@ -1,4 +1,5 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { mapValues } from 'es-toolkit';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { COLORS, type ColorToken, MAX_FONT_SCALE } from '@/constants/theme';
 
@@ -16,6 +17,8 @@ const VARIANT_CLASSES = {
   code: 'font-mono text-detail',
 };
 
+const COLOR_STYLES = StyleSheet.create(mapValues(COLORS, (color) => ({ color })));
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   color?: ColorToken;
@@ -32,7 +35,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`min-w-0 ${VARIANT_CLASSES[variant]} ${className}`}
-      style={[{ color: COLORS[color] }, style]}
+      style={[COLOR_STYLES[color], style]}
       {...textProps}
     />
   );
