@@ -101,16 +101,15 @@ test('network: a swapped certificate blocks everything until re-pairing', async 
     const recorder = await startStubServer({ certificate: newCertificate, port: daemon.port });
     addCleanup(recorder.stop);
 
-    await getButton(page, 'Watch live log').click();
-    await expect(
-      getVisibleText(page, /Reconnecting|certificate has changed/).first(),
-    ).toBeVisible();
     await openGate();
     await getButton(page, 'Approve').click();
     await expect(getVisibleText(page, /^Not sent/)).toBeVisible();
     for (const { fingerprint } of [oldCertificate, newCertificate]) {
       await expect(getConnectionBanner(page)).toContainText(formatFingerprint(fingerprint));
     }
+    await openJob(page, 'sync-files');
+    await getButton(page, 'Watch live log').click();
+    await expect(getVisibleText(page, 'Could not load the log')).toBeVisible();
     expect(recorder.requests).toEqual([]);
     await recorder.stop();
   });

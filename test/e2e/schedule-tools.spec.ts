@@ -76,7 +76,11 @@ test.describe('in the demo', () => {
     await expect(page.getByTestId('cron-reading')).toHaveText(`At ${clock}, on ${weekday}`);
   });
 
-  test('the calendar is off', async ({ page }) => {
-    await expect(getButton(page, /^Add to calendar/)).toBeDisabled();
+  test('the calendar export is disabled', async ({ page }) => {
+    await getButton(page, /^Add to calendar/).click();
+
+    await page.getByRole('radio', { name: 'On call' }).click();
+
+    await expect(getButton(page, /^Add [\d,]+ events/)).toBeDisabled();
   });
 });
