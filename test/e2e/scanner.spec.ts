@@ -35,39 +35,28 @@ test('pairing: an unusable QR code is explained, and manual entry stays at hand'
   await expect(getField(page, 'Server address')).toBeVisible();
 });
 
-test.describe('on base with one server', () => {
-  test.beforeEach(async ({ page, daemon, showQrCode }) => {
+test.describe('on base, after a second server is scanned', () => {
+  let secondDaemon;
+
+  test.beforeEach(async ({ page, daemon, startDaemon, showQrCode }) => {
     await showQrCode(daemon.pairingText);
     await page.goto('/');
     await getButton(page, 'Pair a server').click();
     await confirmPairing(page, { pollSeconds: 30 });
+
+    secondDaemon = await startDaemon();
+    await showQrCode(secondDaemon.pairingText);
+    await getButton(page, 'Pair a server').click();
   });
 
-  test('acceptance 4: a second QR code opens the Paywall and adds no server', async ({
-    page,
-    startDaemon,
-    showQrCode,
-  }) => {
-    const secondDaemon = await startDaemon();
-    await showQrCode(secondDaemon.pairingText);
-
-    await getButton(page, 'Pair a server').click();
-
+  test('acceptance 4: a second QR code opens the Paywall and adds no server', async ({ page }) => {
     await expect(getVisibleText(page, 'A second server needs Pro')).toBeVisible();
     expect(secondDaemon.listRequests()).toEqual([]);
     await page.goto('/');
     await expect(getServerCard(page)).toHaveCount(1);
   });
 
-  test('pro: buying carries on with the scanned code', async ({
-    page,
-    startDaemon,
-    showQrCode,
-  }) => {
-    const secondDaemon = await startDaemon();
-    await showQrCode(secondDaemon.pairingText);
-    await getButton(page, 'Pair a server').click();
-
+  test('pro: buying carries on with the scanned code', async ({ page }) => {
     await getButton(page, 'Buy Pro').click();
     await confirmPairing(page, { name: 'Staging', pollSeconds: 30 });
 
