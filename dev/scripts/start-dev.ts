@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { RELAY_PATHS } from '@/protocol/constants';
 import concurrently from 'concurrently';
 import { attemptAsync } from 'es-toolkit';
 import QRCode from 'qrcode';
@@ -47,7 +48,7 @@ async function prepareRelay() {
   const url = `http://127.0.0.1:${port}`;
   return {
     url,
-    alertsUrl: `${url}/v1/alerts`,
+    alertsUrl: url + RELAY_PATHS.alerts,
     command: { name: 'relay', command: 'npm run --silent relay', env },
   };
 }
