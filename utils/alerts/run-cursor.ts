@@ -1,4 +1,4 @@
-import { isEqual, windowed } from 'es-toolkit';
+import { windowed } from 'es-toolkit';
 
 import type { Job } from '@/types/job';
 import type { RunState } from '@/types/run';
@@ -24,8 +24,7 @@ export function getTailDurations(job: Job): (number | null)[] {
   return job.recentRuns.slice(-TAIL_LENGTH).map((run) => run.durationMs);
 }
 
-function hasSameTail(job: Job, { tailDurations }: RunCursor): boolean {
-  const durations = getTailDurations(job);
+function matchesTail(durations: (number | null)[], { tailDurations }: RunCursor): boolean {
   return (
     durations.length === tailDurations.length &&
     durations.every((duration, index) => duration === tailDurations[index])
@@ -34,15 +33,16 @@ function hasSameTail(job: Job, { tailDurations }: RunCursor): boolean {
 
 export function hasNewRuns(job: Job, cursor: RunCursor): boolean {
   const hasSameLastRun = (job.lastRun?.endedAt ?? null) === cursor.lastEndedAt;
-  return !hasSameLastRun || !hasSameTail(job, cursor);
+  return !hasSameLastRun || !matchesTail(getTailDurations(job), cursor);
 }
 
 /** Returns the index after the cursor's position in `job.recentRuns`, or null if it is not there. */
-function findFirstNewRunIndex(job: Job, { tailDurations }: RunCursor): number | null {
+function findFirstNewRunIndex(job: Job, cursor: RunCursor): number | null {
+  const { tailDurations } = cursor;
   if (tailDurations.every((duration) => duration === null)) return null;
   const durations = job.recentRuns.map((run) => run.durationMs);
   const tailIndex = windowed(durations, tailDurations.length).findIndex((window) =>
-    isEqual(window, tailDurations),
+    matchesTail(window, cursor),
   );
   return tailIndex === -1 ? null : tailIndex + tailDurations.length;
 }
