@@ -37,7 +37,7 @@ const WRITE_COMMITS_SQL = `
   )
   SELECT id, CASE WHEN instance_id <> $1 THEN pg_notify(instance_id, id::text) END FROM updated`;
 
-/** Each field is named, because an object spread costs several times as much on this hot path. */
+/** Each field is named, because object spreads are slower and this runs for every alert. */
 function listRows(commits: DeviceCommit[]) {
   const alertRows: object[] = [];
   const windowRows: object[] = [];
